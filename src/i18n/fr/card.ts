@@ -1,0 +1,3 @@
+import type { card as english } from "../en/card";
+
+export const card: typeof english = {};

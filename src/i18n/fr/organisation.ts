@@ -1,0 +1,3 @@
+import type { organisation as english } from "../en/organisation";
+
+export const organisation: typeof english = {};

@@ -1,0 +1,18 @@
+import { Geist_400Regular } from "@expo-google-fonts/geist/400Regular";
+import { Geist_500Medium } from "@expo-google-fonts/geist/500Medium";
+import { Geist_600SemiBold } from "@expo-google-fonts/geist/600SemiBold";
+import { GeistMono_400Regular } from "@expo-google-fonts/geist-mono/400Regular";
+import { GeistMono_500Medium } from "@expo-google-fonts/geist-mono/500Medium";
+import { useFonts } from "expo-font";
+
+/** Returns true once loading has settled. After a failure, text renders in the system font. */
+export function useAppFonts(): boolean {
+	const [isLoaded, error] = useFonts({
+		Geist_400Regular,
+		Geist_500Medium,
+		Geist_600SemiBold,
+		GeistMono_400Regular,
+		GeistMono_500Medium,
+	});
+	return isLoaded || error !== null;
+}
