@@ -1,0 +1,64 @@
+import pg from "pg";
+import type { Logger } from "pino";
+import type { Config } from "../config.ts";
+
+const CONNECTION_TIMEOUT_MS = 3000;
+const OWNER_POOL_SIZE = 5;
+
+export interface Pools {
+	/** Subject to row-level security. */
+	requestPool: pg.Pool;
+	/** Bypasses row-level security: for sign-in and jobs only. */
+	ownerPool: pg.Pool;
+}
+
+/** Returns `date` as YYYY-MM-DD (pg's default is local midnight) and `timestamptz` as ISO 8601. */
+function createTypeParsers(): pg.CustomTypesConfig {
+	const { DATE, TIMESTAMPTZ } = pg.types.builtins;
+	const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
+	const parsers = new pg.TypeOverrides();
+	parsers.setTypeParser(DATE, (text) => text);
+	parsers.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+	return parsers;
+}
+
+export function createPool(options: pg.PoolConfig, onError: (error: Error) => void): pg.Pool {
+	const pool = new pg.Pool({
+		connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+		types: createTypeParsers(),
+		...options,
+	});
+	// An "error" event without a listener ends the process. The pool re-emits an idle client's.
+	pool.on("connect", (client) => client.on("error", onError));
+	pool.on("error", () => {});
+	return pool;
+}
+
+export function createPools(config: Config, logger: Logger): Pools {
+	const logError = (error: Error): void => logger.warn({ err: error }, "database connection lost");
+	const connectionString = config.databaseUrl;
+	return {
+		ownerPool: createPool({ connectionString, max: OWNER_POOL_SIZE }, logError),
+		requestPool: createPool(
+			{
+				connectionString,
+				max: config.databasePoolSize,
+				// Not the pool's `options`: a DATABASE_URL with ?options= would override them.
+				onConnect: (client) => client.query("set role crewmark_request; set jit = off"),
+			},
+			logError,
+		),
+	};
+}
+
+export async function assertRowSecurityActive(requestPool: pg.Pool): Promise<void> {
+	const { rows } = await requestPool.query<{ isActive: boolean | null }>(
+		`select row_security_active(to_regclass('memberships')) as "isActive"`,
+	);
+	if (rows[0]?.isActive === null) {
+		throw new Error("The database at DATABASE_URL has no schema: run `npm run migrate` first");
+	}
+	if (!rows[0]?.isActive) {
+		throw new Error("Row-level security is not active for the role crewmark_request");
+	}
+}

@@ -1,0 +1,71 @@
+import { z } from "zod";
+
+/** Every problem `code` with its HTTP status. The app translates each code. */
+export const STATUS_BY_ERROR_CODE = {
+	// Any route
+	validation_failed: 400,
+	unauthenticated: 401,
+	forbidden: 403,
+	membership_not_approved: 403,
+	not_found: 404,
+	payload_too_large: 413,
+	unsupported_media_type: 415,
+	rate_limited: 429,
+	internal_error: 500,
+	service_unavailable: 503,
+
+	// Sign-in and memberships
+
+	// Cards and verification
+
+	// Photos
+	photo_invalid: 422,
+
+	// People
+
+	// Organisation, sites and roles
+
+	// Invitations and imports
+} as const;
+
+export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
+
+const fieldErrorSchema = z
+	.object({
+		field: z.string().describe("Dotted path of the request field."),
+		code: z.string().describe("A zod issue code, or a rule's own code such as expiry_in_past."),
+		message: z.string(),
+	})
+	.meta({ id: "FieldError" });
+export type FieldError = z.infer<typeof fieldErrorSchema>;
+
+export const problemSchema = z
+	.object({
+		title: z.string(),
+		status: z.int(),
+		code: z.enum(Object.keys(STATUS_BY_ERROR_CODE) as ErrorCode[]).meta({ id: "ErrorCode" }),
+		detail: z.string(),
+		errors: z.array(fieldErrorSchema).optional(),
+		retryAfterSeconds: z.int().optional(),
+	})
+	.meta({ id: "Problem", description: "RFC 9457 problem details." });
+export type Problem = z.infer<typeof problemSchema>;
+
+type ProblemExtensions = Pick<Problem, "errors" | "retryAfterSeconds">;
+
+export class ApiError extends Error {
+	readonly code: ErrorCode;
+	readonly extensions: ProblemExtensions;
+
+	constructor(code: ErrorCode, detail: string, extensions: ProblemExtensions = {}) {
+		super(detail);
+		this.code = code;
+		this.extensions = extensions;
+	}
+}
+
+/** For a rule that a schema cannot check, such as one that depends on stored data. */
+export function createValidationError(...errors: FieldError[]): ApiError {
+	const detail = errors.map(({ field, message }) => `${field}: ${message}`).join("; ");
+	return new ApiError("validation_failed", detail, { errors });
+}

@@ -1,0 +1,35 @@
+import { promisify } from "node:util";
+import express, { type Express, type Request, type Response } from "express";
+import { z } from "zod";
+import type { Dependencies } from "../dependencies.ts";
+import { isRawBody } from "./input.ts";
+import type { Route } from "./route.ts";
+
+const DEFAULT_MAX_JSON_BYTES = 64 * 1024;
+
+type BodyReader = (request: Request, response: Response) => Promise<void>;
+
+function createBodyReader({ body, maxJsonBytes = DEFAULT_MAX_JSON_BYTES }: Route): BodyReader {
+	if (body === undefined) return async () => {};
+	return promisify(
+		isRawBody(body)
+			? express.raw({ type: body.contentTypes, limit: body.maxBytes })
+			: express.json({ limit: maxJsonBytes }),
+	);
+}
+
+export function mountRoute(app: Express, route: Route, dependencies: Dependencies): void {
+	const readBody = createBodyReader(route);
+	const { method, path, status = 200, response: responseSchema } = route;
+
+	app[method](path, async (request, response) => {
+		const exchange = { request, response, dependencies };
+		const result = await route.handle(exchange, () => readBody(request, response));
+		if (responseSchema instanceof z.ZodType) {
+			// Parsing drops any field that the contract does not list.
+			response.status(status).json(responseSchema.parse(result));
+		} else if (result !== undefined) {
+			response.status(status).type(responseSchema.contentType).send(result);
+		}
+	});
+}
