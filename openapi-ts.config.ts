@@ -1,0 +1,13 @@
+import { defineConfig } from "@hey-api/openapi-ts";
+
+export default defineConfig({
+	input: "./server/openapi.json",
+	output: "src/api/generated",
+	logs: { file: false },
+	plugins: [
+		{ name: "@hey-api/client-axios", throwOnError: true },
+		"@hey-api/sdk",
+		"@tanstack/react-query",
+		{ name: "zod", responses: false },
+	],
+});
