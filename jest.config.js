@@ -16,7 +16,7 @@ function createProject(platform) {
 	return {
 		displayName: platform,
 		preset: `jest-expo/${platform}`,
-		roots: ["<rootDir>/src", "<rootDir>/dev"],
+		roots: ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/plugins"],
 		resolver: "react-native-worklets/jest/resolver.js",
 		setupFiles: ["react-native-gesture-handler/jestSetup"],
 		setupFilesAfterEnv: ["<rootDir>/src/test/setup.ts"],

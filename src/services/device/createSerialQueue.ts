@@ -1,0 +1,11 @@
+type Enqueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Runs tasks one at a time, in call order. A rejected task does not affect later ones. */
+export function createSerialQueue(): Enqueue {
+	let lastTask: Promise<unknown> = Promise.resolve();
+	return (task) => {
+		const result = lastTask.then(task, task);
+		lastTask = result;
+		return result;
+	};
+}
