@@ -6,6 +6,7 @@ export type Tone = "neutral" | "primary" | "success" | "warning" | "danger";
 /** Colours that are identical in both schemes: the card header, scan results, QR and camera. */
 const fixedColors = {
 	onFill: "#FFFFFF",
+	sheetHandle: "rgba(190, 190, 190, 0.7)",
 	successFill: "#137A46",
 	warningFill: "#9A5B00",
 	dangerFill: "#C4281C",

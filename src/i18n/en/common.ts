@@ -8,6 +8,7 @@ export const common = {
 	confirm: "Confirm",
 	continue: "Continue",
 	delete: "Delete",
+	dismiss: "Dismiss",
 	done: "Done",
 	edit: "Edit",
 	remove: "Remove",
@@ -29,6 +30,8 @@ export const common = {
 	selectedCount_other: "{{count}} selected",
 	noOptions: "Nothing to choose from yet.",
 	noMatches: "Nothing matches your search.",
+	searchForMore: "Search to see more choices.",
+	showMore: "Show more",
 	loadError: {
 		title: "Couldn’t load this",
 		message: "Check your connection, then try again.",

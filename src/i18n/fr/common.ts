@@ -10,6 +10,7 @@ export const common: typeof english = {
 	confirm: "Confirmer",
 	continue: "Continuer",
 	delete: "Supprimer",
+	dismiss: "Masquer",
 	done: "Terminé",
 	edit: "Modifier",
 	remove: "Retirer",
@@ -31,6 +32,8 @@ export const common: typeof english = {
 	selectedCount_other: "{{count}} sélectionnés",
 	noOptions: "Aucun choix pour le moment.",
 	noMatches: "Aucun résultat pour cette recherche.",
+	searchForMore: "Lancez une recherche pour voir d’autres choix.",
+	showMore: "Afficher la suite",
 	loadError: {
 		title: "Chargement impossible",
 		message: "Vérifiez votre connexion, puis réessayez.",

@@ -1,0 +1,65 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { sizes, spacing, type Tone, toneColors, useTheme } from "@/theme";
+import { Icon, type IconComponent } from "../Icon";
+import { Text } from "../Text";
+import { Touchable } from "../Touchable";
+import { useAnnouncement } from "./announce";
+
+type BannerProps = {
+	message: string;
+	title?: string;
+	tone?: Tone;
+	icon?: IconComponent;
+	action?: { label: string; onPress(): void };
+};
+
+/** A `danger` banner is an alert, which screen readers announce. */
+export function Banner({
+	message,
+	title,
+	tone = "neutral",
+	icon,
+	action,
+}: BannerProps): ReactElement {
+	const { colors } = useTheme();
+	const { foreground, background } = toneColors[tone];
+	const isAlert = tone === "danger";
+	useAnnouncement(isAlert ? (title ?? message) : null);
+
+	return (
+		<View style={[styles.banner, { backgroundColor: colors[background] }]}>
+			{icon && <Icon icon={icon} size={17} color={foreground} />}
+			<View accessible role={isAlert ? "alert" : "status"} style={styles.text}>
+				{title ? (
+					<Text variant="calloutStrong" color={foreground}>
+						{title}
+					</Text>
+				) : null}
+				<Text variant={title ? "footnote" : "footnoteStrong"} color={foreground}>
+					{message}
+				</Text>
+			</View>
+			{action && (
+				<Touchable onPress={action.onPress} style={styles.action}>
+					<Text variant="footnoteStrong" color={foreground} style={styles.actionLabel}>
+						{action.label}
+					</Text>
+				</Touchable>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	banner: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: spacing.sm + 2,
+		paddingHorizontal: 14,
+		borderRadius: 14,
+	},
+	text: { flex: 1, gap: 2, paddingVertical: 10 },
+	action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: "center" },
+	actionLabel: { textAlign: "right", textDecorationLine: "underline" },
+});
