@@ -21,6 +21,7 @@ create table roles (
 );
 
 create table site_requirements (
+  id uuid not null unique default gen_random_uuid(),
   org_id uuid not null,
   site_id uuid not null,
   name text not null,

@@ -1,10 +1,12 @@
 import { healthRoutes } from "./health/routes.ts";
 import type { Route } from "./http/route.ts";
 import { photoRoutes } from "./photos/routes.ts";
+import { siteAndRoleRoutes } from "./sites-and-roles/routes.ts";
 
 /** Express tries routes in this order. A literal path precedes a parameterised one that matches it. */
 export const routes: Route[] = [
 	...healthRoutes,
 	// Routes of a signed-in user.
 	...photoRoutes,
+	...siteAndRoleRoutes,
 ];

@@ -128,3 +128,6 @@ export function listAuditEntries(server: TestServer, organisationId: string) {
 			where e.org_id = ${organisationId} order by e.id`,
 	);
 }
+
+export type TestOrganisation = Awaited<ReturnType<typeof createTestOrganisation>>;
+export type TestMember = Awaited<ReturnType<TestOrganisation["createMember"]>>;

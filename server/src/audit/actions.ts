@@ -39,6 +39,8 @@ export const auditActionSchema = z
 		"site.update",
 		"site.archive",
 		"site.restore",
+		"site.add_requirement",
+		"site.remove_requirement",
 		"role.create",
 		"role.update",
 		"role.archive",
@@ -58,6 +60,7 @@ export const auditDetailsSchema = z
 	.object({
 		changedFields: z.array(z.string()).optional(),
 		appRole: z.string().optional(),
+		requirementName: z.string().optional(),
 		rowCount: z.int().optional(),
 		scanReason: z.string().optional().describe("Why a scan was invalid."),
 		missingAccreditations: z.array(z.string()).optional(),

@@ -24,6 +24,7 @@ export const STATUS_BY_ERROR_CODE = {
 	// People
 
 	// Organisation, sites and roles
+	name_taken: 409,
 
 	// Invitations and imports
 } as const;
