@@ -1,4 +1,5 @@
 import { healthRoutes } from "./health/routes.ts";
+import { holderRoutes } from "./holder/routes.ts";
 import type { Route } from "./http/route.ts";
 import { photoRoutes } from "./photos/routes.ts";
 import { siteAndRoleRoutes } from "./sites-and-roles/routes.ts";
@@ -7,6 +8,7 @@ import { siteAndRoleRoutes } from "./sites-and-roles/routes.ts";
 export const routes: Route[] = [
 	...healthRoutes,
 	// Routes of a signed-in user.
+	...holderRoutes,
 	...photoRoutes,
 	...siteAndRoleRoutes,
 ];

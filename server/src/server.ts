@@ -3,11 +3,13 @@ import { createServer, type RequestListener } from "node:http";
 import type { AddressInfo } from "node:net";
 import { assertRowSecurityActive } from "./database/pools.ts";
 import { closeDependencies, type Dependencies } from "./dependencies.ts";
+import { startEventServer } from "./events/event-server.ts";
 import { jobs as allJobs } from "./jobs/jobs.ts";
 import { type Job, startJobs } from "./jobs/runner.ts";
 
 export interface RunningServer {
 	port: number;
+	getSocketCount(): number;
 	/** Finishes the requests and jobs in progress, then closes the dependencies. */
 	stop(): Promise<void>;
 }
@@ -20,7 +22,9 @@ export async function startServer(
 	const { config, logger, requestPool } = dependencies;
 	await assertRowSecurityActive(requestPool);
 
-	const httpServer = createServer(app).listen(config.port, config.host);
+	const httpServer = createServer(app);
+	const eventServer = await startEventServer(httpServer, dependencies);
+	httpServer.listen(config.port, config.host);
 	await once(httpServer, "listening");
 	const { port } = httpServer.address() as AddressInfo;
 	const stopJobs = startJobs(dependencies, jobs);
@@ -28,10 +32,10 @@ export async function startServer(
 
 	async function stop(): Promise<void> {
 		httpServer.close();
-		await Promise.all([once(httpServer, "close"), stopJobs()]);
+		await Promise.all([once(httpServer, "close"), eventServer.stop(), stopJobs()]);
 		await closeDependencies(dependencies);
 	}
-	return { port, stop };
+	return { port, getSocketCount: eventServer.getSocketCount, stop };
 }
 
 export function stopOnSignal(server: RunningServer): void {

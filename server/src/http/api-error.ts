@@ -17,6 +17,7 @@ export const STATUS_BY_ERROR_CODE = {
 	// Sign-in and memberships
 
 	// Cards and verification
+	card_not_active: 409,
 
 	// Photos
 	photo_invalid: 422,

@@ -5,6 +5,7 @@ import {
 	type ZodContentObject,
 } from "@asteasolutions/zod-to-openapi";
 import { z } from "zod";
+import { serverEventSchema } from "../events/schemas.ts";
 import { problemSchema } from "./api-error.ts";
 import { isRawBody } from "./input.ts";
 import type { Route } from "./route.ts";
@@ -46,7 +47,7 @@ export function createOpenApiDocument(routes: Route[]): object {
 	const registry = new OpenAPIRegistry();
 	registry.registerComponent("securitySchemes", "accessToken", { type: "http", scheme: "bearer" });
 	for (const route of routes) registry.registerPath(describeRoute(route));
-	return new OpenApiGeneratorV31(registry.definitions, {
+	return new OpenApiGeneratorV31([...registry.definitions, serverEventSchema], {
 		sortComponents: "alphabetically",
 	}).generateDocument({ openapi: "3.1.0", info: { title: "Crewmark API", version: "1.0.0" } });
 }
