@@ -1,12 +1,18 @@
+import { accountRoutes } from "./account/routes.ts";
+import { authRoutes } from "./auth/routes.ts";
 import { healthRoutes } from "./health/routes.ts";
 import { holderRoutes } from "./holder/routes.ts";
 import type { Route } from "./http/route.ts";
+import { membershipRoutes } from "./memberships/routes.ts";
 import { photoRoutes } from "./photos/routes.ts";
 import { siteAndRoleRoutes } from "./sites-and-roles/routes.ts";
 
 /** Express tries routes in this order. A literal path precedes a parameterised one that matches it. */
 export const routes: Route[] = [
 	...healthRoutes,
+	...authRoutes,
+	...accountRoutes,
+	...membershipRoutes,
 	// Routes of a signed-in user.
 	...holderRoutes,
 	...photoRoutes,

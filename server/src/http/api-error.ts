@@ -15,6 +15,12 @@ export const STATUS_BY_ERROR_CODE = {
 	service_unavailable: 503,
 
 	// Sign-in and memberships
+	invalid_credentials: 401,
+	invite_code_invalid: 404,
+	membership_not_pending: 409,
+	confirmation_failed: 422,
+	sign_in_locked: 429,
+	mail_unavailable: 503,
 
 	// Cards and verification
 	card_not_active: 409,
