@@ -49,6 +49,8 @@ create table memberships (
   -- The deciding admin's membership id. No foreign key: it outlives that admin's deletion.
   decided_by uuid,
   decided_at timestamptz,
+  -- True once the member has lost the right to scan: their queued scans are still accepted.
+  was_verifier boolean not null default false,
   unique (user_id, org_id),
   unique (org_id, id),
   unique (org_id, email),

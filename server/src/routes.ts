@@ -6,9 +6,12 @@ import type { Route } from "./http/route.ts";
 import { membershipRoutes } from "./memberships/routes.ts";
 import { photoRoutes } from "./photos/routes.ts";
 import { siteAndRoleRoutes } from "./sites-and-roles/routes.ts";
+import { verificationRoutes } from "./verification/routes.ts";
 
 /** Express tries routes in this order. A literal path precedes a parameterised one that matches it. */
 export const routes: Route[] = [
+	// First, because POST /verify is the most frequent request.
+	...verificationRoutes,
 	...healthRoutes,
 	...authRoutes,
 	...accountRoutes,

@@ -24,6 +24,8 @@ export const STATUS_BY_ERROR_CODE = {
 
 	// Cards and verification
 	card_not_active: 409,
+	scan_already_recorded: 409,
+	scan_site_unknown: 422,
 
 	// Photos
 	photo_invalid: 422,
