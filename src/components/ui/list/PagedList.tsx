@@ -152,7 +152,7 @@ function NextPageFooter({ query }: { query: ListQuery }): ReactElement {
 
 const styles = StyleSheet.create({
 	list: { flex: 1 },
-	content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+	content: { paddingLeft: spacing.gutter, paddingRight: spacing.gutter, paddingTop: spacing.xs },
 	placeholder: { flexGrow: 1 },
 	header: { gap: spacing.md, paddingBottom: spacing.md },
 	sectionTitle: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
