@@ -7,6 +7,7 @@ import { useIsLargeText } from "../layout/Columns";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
 import { SelectionMark } from "./SelectionMark";
+import { SwitchMark } from "./SwitchMark";
 
 type ListRowProps = {
 	title: string;
@@ -25,7 +26,7 @@ type ListRowProps = {
 	isDisabled?: boolean;
 	/** When defined, the row is a `selectionRole` control and shows a selection mark. */
 	isSelected?: boolean;
-	selectionRole?: "checkbox" | "radio";
+	selectionRole?: "checkbox" | "radio" | "switch";
 	/** Truncates the title and the subtitle. By default they wrap. */
 	numberOfLines?: number;
 	onPress?(): void;
@@ -55,6 +56,7 @@ export function ListRow({
 	const styles = useStyles();
 	const isLargeText = useIsLargeText();
 	const isSelectable = isSelected !== undefined;
+	const Mark = selectionRole === "switch" ? SwitchMark : SelectionMark;
 
 	const content = (
 		<>
@@ -86,7 +88,7 @@ export function ListRow({
 				) : null}
 				{trailing}
 			</View>
-			{isSelectable && <SelectionMark isSelected={isSelected} />}
+			{isSelectable && <Mark isSelected={isSelected} />}
 			{hasChevron && <Icon icon={ChevronRight} size={18} color="textMuted" />}
 		</>
 	);

@@ -1,7 +1,4 @@
 import type { ReactElement } from "react";
-import { Switch } from "react-native";
-import { useServices } from "@/services/ServicesContext";
-import { useTheme } from "@/theme";
 import type { IconComponent } from "../Icon";
 import { ListRow } from "./ListRow";
 
@@ -14,32 +11,15 @@ export type SwitchRowProps = {
 	isDisabled?: boolean;
 };
 
-/** A row of a `ListGroup` with the platform's switch. */
-export function SwitchRow({
-	value,
-	onChange,
-	isDisabled,
-	...rowProps
-}: SwitchRowProps): ReactElement {
-	const { colors } = useTheme();
-	const { haptics } = useServices();
+/** A row of a `ListGroup` that toggles a setting. */
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
 	return (
 		<ListRow
 			{...rowProps}
-			trailing={
-				<Switch
-					aria-label={rowProps.title}
-					value={value}
-					disabled={isDisabled}
-					hitSlop={12}
-					trackColor={{ false: colors.borderStrong, true: colors.primary }}
-					thumbColor={colors.onFill}
-					onValueChange={(nextValue) => {
-						haptics.play("selection");
-						onChange(nextValue);
-					}}
-				/>
-			}
+			aria-label={rowProps.title}
+			selectionRole="switch"
+			isSelected={value}
+			onPress={() => onChange(!value)}
 		/>
 	);
 }

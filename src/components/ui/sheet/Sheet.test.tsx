@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
 import { renderUi } from "@/test/renderUi";
 import { motion } from "@/theme";
-import { ConfirmationSheet, Sheet, Text } from "..";
+import { ConfirmationSheet, Sheet, Text, TextField } from "..";
 
 const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
 
@@ -60,6 +60,23 @@ describe("Sheet", () => {
 		await screen.rerender(<Text>Sign in</Text>);
 
 		expect(countMounted("Sheet content")).toBe(0);
+	});
+
+	it("keeps its state when a sheet that opened earlier is removed", async () => {
+		const createSheets = (hasFirstSheet) => (
+			<>
+				{hasFirstSheet && createSheet()}
+				<Sheet isOpen title="Second" onClose={jest.fn()}>
+					<TextField isPassword label="Password" />
+				</Sheet>
+			</>
+		);
+		await renderUi(createSheets(true));
+		await pressButton("Show password");
+
+		await screen.rerender(createSheets(false));
+
+		expect(screen.getByRole("button", { name: "Hide password" })).toBeOnTheScreen();
 	});
 
 	it("closes on Android's back button", async () => {

@@ -1,5 +1,5 @@
 import { Portal } from "@gorhom/portal";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useEffect, useId, useState } from "react";
 import { Keyboard } from "react-native";
 import { motion } from "@/theme";
 import { SheetSurface, type SheetSurfaceProps } from "./SheetSurface";
@@ -10,6 +10,7 @@ import { SheetSurface, type SheetSurfaceProps } from "./SheetSurface";
  */
 export function SheetPortal(props: SheetSurfaceProps): ReactElement | null {
 	const { isOpen } = props;
+	const id = useId();
 	const [lastOpenProps, setLastOpenProps] = useState<SheetSurfaceProps | null>(null);
 	if (isOpen && lastOpenProps !== props) setLastOpenProps(props);
 
@@ -28,9 +29,11 @@ export function SheetPortal(props: SheetSurfaceProps): ReactElement | null {
 	}, [isClosing]);
 
 	if (!lastOpenProps) return null;
+	// The host renders its portals as an array: without `key`, a sheet would inherit the state
+	// of the one that closed before it.
 	return (
 		<Portal key={opening.count}>
-			<SheetSurface {...lastOpenProps} isOpen={isOpen} />
+			<SheetSurface key={`${id}-${opening.count}`} {...lastOpenProps} isOpen={isOpen} />
 		</Portal>
 	);
 }
