@@ -1,9 +1,12 @@
 import { accountRoutes } from "./account/routes.ts";
+import { accreditationRoutes } from "./accreditations/routes.ts";
+import { approvalRoutes } from "./approvals/routes.ts";
 import { authRoutes } from "./auth/routes.ts";
 import { healthRoutes } from "./health/routes.ts";
 import { holderRoutes } from "./holder/routes.ts";
 import type { Route } from "./http/route.ts";
 import { membershipRoutes } from "./memberships/routes.ts";
+import { peopleRoutes } from "./people/routes.ts";
 import { photoRoutes } from "./photos/routes.ts";
 import { siteAndRoleRoutes } from "./sites-and-roles/routes.ts";
 import { verificationRoutes } from "./verification/routes.ts";
@@ -20,4 +23,7 @@ export const routes: Route[] = [
 	...holderRoutes,
 	...photoRoutes,
 	...siteAndRoleRoutes,
+	...approvalRoutes,
+	...peopleRoutes,
+	...accreditationRoutes,
 ];

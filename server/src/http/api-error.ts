@@ -31,6 +31,14 @@ export const STATUS_BY_ERROR_CODE = {
 	photo_invalid: 422,
 
 	// People
+	request_already_decided: 409,
+	person_changed: 409,
+	person_not_approved: 409,
+	last_admin: 409,
+	card_not_issued: 409,
+	card_already_issued: 409,
+	card_revoked: 409,
+	card_status_unchanged: 409,
 
 	// Organisation, sites and roles
 	name_taken: 409,

@@ -1,0 +1,51 @@
+import { randomInt } from "node:crypto";
+import sql from "sql-template-tag";
+import { executeStatement, queryRows } from "../database/query.ts";
+import type { Transaction } from "../database/transaction.ts";
+
+const CARD_NUMBER_DIGITS = 6;
+const SPARE_CANDIDATE_COUNT = 20;
+const MAX_ATTEMPT_COUNT = 50;
+
+/** Serialises the transactions that assign or reserve card numbers in one organisation. */
+export async function lockCardNumbers(
+	transaction: Transaction,
+	organisationId: string,
+): Promise<void> {
+	await executeStatement(
+		transaction,
+		sql`select pg_advisory_xact_lock(hashtext('card_numbers'), hashtext(${organisationId}))`,
+	);
+}
+
+function createRandomCardNumber(): string {
+	return String(randomInt(1, 10 ** CARD_NUMBER_DIGITS)).padStart(CARD_NUMBER_DIGITS, "0");
+}
+
+/** Returns `count` distinct numbers that are neither on a card nor reserved for one. */
+export async function generateCardNumbers(
+	transaction: Transaction,
+	organisationId: string,
+	count: number,
+	createCandidate: () => string = createRandomCardNumber,
+): Promise<string[]> {
+	await lockCardNumbers(transaction, organisationId);
+	const cardNumbers = new Set<string>();
+	for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
+		const candidates = Array.from({ length: count + SPARE_CANDIDATE_COUNT }, createCandidate);
+		const rows = await queryRows<{ cardNumber: string }>(
+			transaction,
+			sql`
+				select unnest(${candidates}::text[]) as card_number
+				except select card_number from identity_records
+					where org_id = ${organisationId} and card_number = any (${candidates})
+				except select card_number from card_proposals
+					where org_id = ${organisationId} and card_number = any (${candidates})
+				except select card_number from invitations
+					where org_id = ${organisationId} and card_number = any (${candidates})`,
+		);
+		for (const { cardNumber } of rows) cardNumbers.add(cardNumber);
+		if (cardNumbers.size >= count) return [...cardNumbers].slice(0, count);
+	}
+	throw new Error(`Found ${cardNumbers.size} of ${count} free card numbers in ${organisationId}`);
+}
