@@ -1,6 +1,7 @@
+import { accountPurgeJobs } from "../auth/purge-jobs.ts";
 import { purgeUnusedPhotosJob } from "../photos/purge-job.ts";
 import { purgeCardChangesJob } from "../verification/purge-job.ts";
 import type { Job } from "./runner.ts";
 
 /** Every instance runs every job; an advisory lock lets one of them work at a time. */
-export const jobs: Job[] = [purgeUnusedPhotosJob, purgeCardChangesJob];
+export const jobs: Job[] = [...accountPurgeJobs, purgeUnusedPhotosJob, purgeCardChangesJob];
