@@ -29,6 +29,8 @@ describe("GET /people?search=", () => {
 		["  WÓJ   tosz ", ["Bartosz Wójcik"]],
 		["Wójcik, Bartosz", ["Bartosz Wójcik"]],
 		["@rail.example", ["Bartosz Wójcik"]],
+		["B_W@rail.example", ["Bartosz Wójcik"]],
+		["b_w@road.example", []],
 		["hl004 217", ["Bartosz Wójcik"]],
 		["chloe\u0301 o'connor", ["Chloé O’Connor-Smith"]],
 		["bartosz wojcik rail zz", []],
