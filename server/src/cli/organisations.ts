@@ -1,8 +1,9 @@
 import sql from "sql-template-tag";
 import { recordAuditEntry } from "../audit/record.ts";
-import { queryOptionalRow, queryRow, queryRows } from "../database/query.ts";
+import { queryRow, queryRows } from "../database/query.ts";
 import type { Transaction } from "../database/transaction.ts";
 import { generateInviteCode } from "../memberships/invite-code.ts";
+import { findTimeZoneName } from "../organisation/time-zones.ts";
 
 const DEFAULT_ADMIN_NAME = "Administrator";
 
@@ -40,17 +41,17 @@ export async function createOrganisation(
 	if (namesake) {
 		throw new Error(`The organisation "${namesake.name}" already exists, with id ${namesake.id}`);
 	}
-	const organisation = await queryOptionalRow<Organisation>(
+	const timeZoneName = await findTimeZoneName(transaction, timeZone);
+	if (!timeZoneName) {
+		throw new Error(`--time-zone must be an IANA name such as Europe/London, got "${timeZone}"`);
+	}
+	const organisation = await queryRow<Organisation>(
 		transaction,
 		sql`
 			insert into organisations (name, time_zone, invite_code)
-			select ${name}, name, ${generateInviteCode()} from pg_timezone_names
-			where lower(name) = lower(${timeZone})
+			values (${name}, ${timeZoneName}, ${generateInviteCode()})
 			returning id, name, invite_code`,
 	);
-	if (!organisation) {
-		throw new Error(`--time-zone must be an IANA name such as Europe/London, got "${timeZone}"`);
-	}
 	await recordAuditEntry(
 		transaction,
 		{ organisationId: organisation.id, membershipId: null },

@@ -50,7 +50,7 @@ describe("create-organisation", () => {
 	});
 
 	it.each([
-		["--time-zone", "London", "IANA name"],
+		["--time-zone", "Atlantis", "IANA name"],
 		["--admin-email", "priya", "Invalid email address"],
 		["--name", " ", "Too small"],
 	])("rejects %s %j", async (option, value, expectedMessage) => {
