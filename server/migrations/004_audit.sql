@@ -16,14 +16,17 @@ create table audit_entries (
   scan_id uuid,
   is_flagged boolean not null default false,
   details jsonb,
-  at timestamptz not null default get_current_time(),
+  at timestamptz(3) not null default get_current_time(),
   primary key (org_id, id)
 );
-create index on audit_entries (org_id, at, id);
+-- The list reads one range for each action, so every index ends in (action, at, id).
 create index on audit_entries (org_id, action, at, id);
-create index on audit_entries (org_id, actor_id, at, id);
-create index on audit_entries (org_id, target_id, at, id) where target_id is not null;
-create index on audit_entries (org_id, site_id, at, id) where site_id is not null;
+create index on audit_entries (org_id, actor_id, action, at, id);
+create index on audit_entries (org_id, target_id, action, at, id) where target_id is not null;
+create index on audit_entries (org_id, site_id, action, at, id) where site_id is not null;
+-- A verifier and a site can each have many scans, and none in common.
+create index on audit_entries (org_id, actor_id, site_id, action, at, id) where site_id is not null;
+create index on audit_entries (org_id, action, at, id) where is_flagged;
 -- A scan has one entry. A second, flagged one records that the verifier's phone showed Valid
 -- while the server's late answer was Invalid.
 create unique index audit_entries_scan_key on audit_entries (org_id, scan_id, is_flagged)
