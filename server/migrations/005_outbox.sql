@@ -14,7 +14,7 @@ create table outbox_messages (
   created_at timestamptz not null default get_current_time()
 );
 create index on outbox_messages (next_attempt_at, id);
-create index on outbox_messages (org_id, recipient);
+create index on outbox_messages (recipient, org_id);
 
 alter table outbox_messages enable row level security;
 grant insert on outbox_messages to crewmark_request;

@@ -7,7 +7,10 @@ import { ApiError } from "../http/api-error.ts";
 import { deleteProposals, lockApprovedPerson } from "./queries.ts";
 
 /** Returns the admins' membership ids, which no demotion or removal changes until the commit. */
-async function lockAdmins(transaction: Transaction, caller: MemberCaller): Promise<string[]> {
+export async function lockAdmins(
+	transaction: Transaction,
+	caller: MemberCaller,
+): Promise<string[]> {
 	await executeStatement(
 		transaction,
 		sql`select pg_advisory_xact_lock(hashtext('admins'), hashtext(${caller.organisationId}))`,
@@ -25,7 +28,7 @@ async function lockAdmins(transaction: Transaction, caller: MemberCaller): Promi
 	return adminIds;
 }
 
-function assertOtherAdmin(adminIds: string[], id: string): void {
+export function assertOtherAdmin(adminIds: string[], id: string): void {
 	if (adminIds.every((adminId) => adminId === id)) {
 		throw new ApiError("last_admin", `Membership ${id} is the organisation's only admin`);
 	}
