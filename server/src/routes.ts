@@ -1,11 +1,14 @@
 import { accountRoutes } from "./account/routes.ts";
 import { accreditationRoutes } from "./accreditations/routes.ts";
 import { approvalRoutes } from "./approvals/routes.ts";
+import { auditRoutes } from "./audit/routes.ts";
 import { authRoutes } from "./auth/routes.ts";
+import { deletionRoutes } from "./deletion/routes.ts";
 import { healthRoutes } from "./health/routes.ts";
 import { holderRoutes } from "./holder/routes.ts";
 import type { Route } from "./http/route.ts";
 import { membershipRoutes } from "./memberships/routes.ts";
+import { organisationRoutes } from "./organisation/routes.ts";
 import { peopleRoutes } from "./people/routes.ts";
 import { photoRoutes } from "./photos/routes.ts";
 import { siteAndRoleRoutes } from "./sites-and-roles/routes.ts";
@@ -22,6 +25,9 @@ export const routes: Route[] = [
 	// Routes of a signed-in user.
 	...holderRoutes,
 	...photoRoutes,
+	...deletionRoutes,
+	...auditRoutes,
+	...organisationRoutes,
 	...siteAndRoleRoutes,
 	...approvalRoutes,
 	...peopleRoutes,

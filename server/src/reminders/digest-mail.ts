@@ -1,0 +1,39 @@
+import type { LocalisedMailContent } from "../mail/mailer.ts";
+
+/** Counts only: a message in an admin's mailbox cannot be erased when a person is deleted. */
+export interface DigestLine {
+	/** Null for cards. */
+	accreditationName: string | null;
+	expiringCount: number;
+	withinWeekCount: number;
+}
+
+export function createDigestMail(
+	organisationName: string,
+	lines: DigestLine[],
+): LocalisedMailContent {
+	return {
+		en: {
+			subject: `Expiring soon at ${organisationName}`,
+			paragraphs: [
+				`These cards and accreditations at ${organisationName} expire in the next 30 days:`,
+				"To see who is affected and renew their cards, open Crewmark and choose People, then Expiring.",
+			],
+			listItems: lines.map(
+				({ accreditationName, expiringCount, withinWeekCount }) =>
+					`${accreditationName ?? "Cards"}: ${expiringCount} (${withinWeekCount} within 7 days)`,
+			),
+		},
+		fr: {
+			subject: `Expirations à venir chez ${organisationName}`,
+			paragraphs: [
+				`Ces cartes et habilitations de ${organisationName} expirent dans les 30 prochains jours :`,
+				"Pour voir les personnes concernées et renouveler leurs cartes, ouvrez l’onglet Personnes de Crewmark.",
+			],
+			listItems: lines.map(
+				({ accreditationName, expiringCount, withinWeekCount }) =>
+					`${accreditationName ?? "Cartes"} : ${expiringCount} (dont ${withinWeekCount} sous 7 jours)`,
+			),
+		},
+	};
+}
