@@ -1,6 +1,8 @@
 import { z } from "zod";
 import { parseSigningKeys, type SigningKeys } from "./qr-token/signing-keys.ts";
 
+type Variables = Record<string, string | undefined>;
+
 export interface Config {
 	databaseUrl: string;
 	databasePoolSize: number;
@@ -41,7 +43,7 @@ const variablesSchema = z.object({
 
 function parseVariables<Schema extends z.ZodType>(
 	schema: Schema,
-	variables: NodeJS.ProcessEnv,
+	variables: Variables,
 ): z.output<Schema> {
 	const result = schema.safeParse(variables, {
 		error: (issue) => (issue.input === undefined ? "is not set" : undefined),
@@ -52,7 +54,7 @@ function parseVariables<Schema extends z.ZodType>(
 }
 
 /** Throws an error that names each missing or invalid variable, and never its value. */
-export function readConfig(variables: NodeJS.ProcessEnv): Config {
+export function readConfig(variables: Variables): Config {
 	const values = parseVariables(variablesSchema, variables);
 	return {
 		databaseUrl: values.DATABASE_URL,
@@ -69,6 +71,6 @@ export function readConfig(variables: NodeJS.ProcessEnv): Config {
 }
 
 /** For commands that need the database and no other setting. */
-export function readDatabaseUrl(variables: NodeJS.ProcessEnv): string {
+export function readDatabaseUrl(variables: Variables): string {
 	return parseVariables(z.object({ DATABASE_URL: databaseUrlSchema }), variables).DATABASE_URL;
 }

@@ -42,3 +42,10 @@ export async function dropDatabase(databaseName: string): Promise<void> {
 	const identifier = pg.escapeIdentifier(databaseName);
 	await executeMaintenanceStatement(`drop database if exists ${identifier} with (force)`);
 }
+
+export async function createDatabaseIfAbsent(databaseUrl: string): Promise<void> {
+	const databaseName = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+	const findDatabase = "select from pg_database where datname = $1";
+	if (await executeMaintenanceStatement(findDatabase, [databaseName])) return;
+	await executeMaintenanceStatement(`create database ${pg.escapeIdentifier(databaseName)}`);
+}

@@ -1,10 +1,11 @@
 import { randomInt, randomUUID } from "node:crypto";
 import { addDays } from "date-fns";
 import sharp from "sharp";
-import sql, { join, raw } from "sql-template-tag";
+import sql from "sql-template-tag";
 import { signAccessToken } from "../src/auth/access-token.ts";
-import { queryRow, queryRows, type Statement } from "../src/database/query.ts";
+import { queryRows, type Statement } from "../src/database/query.ts";
 import { runOwnerTransaction } from "../src/database/transaction.ts";
+import { insertTableRow } from "./insert-table-row.ts";
 import { createClient, type TestServer } from "./test-server.ts";
 
 type Columns = Record<string, unknown>;
@@ -17,15 +18,9 @@ export function queryAsOwner<Result = Row>(server: TestServer, statement: Statem
 	);
 }
 
-/** `columns` has snake_case keys; the returned row has camelCase keys. */
 export function insertRow(server: TestServer, table: string, columns: Columns) {
-	const names = raw(Object.keys(columns).join(", "));
-	const values = join(Object.values(columns));
 	return runOwnerTransaction(server.dependencies, (transaction) =>
-		queryRow<Row>(
-			transaction,
-			sql`insert into ${raw(table)} (${names}) values (${values}) returning *`,
-		),
+		insertTableRow<Row>(transaction, table, columns),
 	);
 }
 
