@@ -36,5 +36,7 @@ function createProject(platform) {
 
 module.exports = {
 	projects: [createProject("ios"), createProject("android")],
+	globalSetup: "<rootDir>/src/test/globalSetup.ts",
+	globalTeardown: "<rootDir>/src/test/globalTeardown.ts",
 	testTimeout: 30_000,
 };

@@ -1,1 +1,52 @@
-export const errors = {};
+/** One text for each problem `code` of the API, and under `fields` for each field error's code. */
+export const errors = {
+	unreachable: "Can’t reach Crewmark. Check your connection.",
+
+	// Any route
+	validation_failed: "Some details need correcting.",
+	unauthenticated: "Your session has ended. Sign in again.",
+	forbidden: "You don’t have access to this.",
+	membership_not_approved: "You no longer have access to this organisation.",
+	not_found: "This no longer exists.",
+	payload_too_large: "This file is too large.",
+	unsupported_media_type: "This type of file isn’t supported.",
+	rate_limited: "Too many attempts. Wait a while, then try again.",
+	internal_error: "Something went wrong. Try again.",
+	service_unavailable: "Crewmark is unavailable right now. Try again shortly.",
+
+	// Sign-in and memberships
+	invalid_credentials: "That e-mail and password or code don’t match.",
+	invite_code_invalid: "No organisation uses this code. Check it with your administrator.",
+	membership_not_pending: "This request has already been decided.",
+	confirmation_failed: "That password or code isn’t right.",
+	sign_in_locked: "Too many attempts. Sign-in is locked for now.",
+	mail_unavailable: "We couldn’t send the e-mail. Try again in a moment.",
+
+	// Cards and verification
+	card_not_active: "This card isn’t active.",
+	scan_already_recorded: "This scan is already in the log.",
+	scan_site_unknown: "This site no longer exists. Choose another one.",
+
+	// Photos
+	photo_invalid: "This photo can’t be used. Choose another one.",
+
+	// People
+	request_already_decided: "Another administrator has already decided on this request.",
+	person_changed: "Someone else changed this person while you were editing.",
+	person_not_approved: "This person is no longer a member.",
+	last_admin: "Make someone else an administrator first.",
+	card_not_issued: "This person has no card yet.",
+	card_already_issued: "This person already has a card.",
+	card_revoked: "This card is revoked and can’t be changed.",
+	card_status_unchanged: "This card already has that status.",
+
+	// Organisation, sites and roles
+	name_taken: "This name is already in use.",
+
+	// Invitations and imports
+
+	fields: {
+		too_small: "This is too short.",
+		too_big: "This is too long.",
+	},
+};

@@ -1,1 +1,8 @@
-export const navigation = {};
+export const navigation = {
+	Card: "Card",
+	Scan: "Scan",
+	Approvals: "Approvals",
+	People: "People",
+	Log: "Log",
+	Settings: "Settings",
+};

@@ -1,3 +1,54 @@
 import type { errors as english } from "../en/errors";
 
-export const errors: typeof english = {};
+export const errors: typeof english = {
+	unreachable: "Crewmark est injoignable. Vérifiez votre connexion.",
+
+	// Any route
+	validation_failed: "Certaines informations sont à corriger.",
+	unauthenticated: "Votre session a pris fin. Reconnectez-vous.",
+	forbidden: "Vous n’avez pas accès à cet élément.",
+	membership_not_approved: "Vous n’avez plus accès à cette organisation.",
+	not_found: "Cet élément n’existe plus.",
+	payload_too_large: "Ce fichier est trop volumineux.",
+	unsupported_media_type: "Ce type de fichier n’est pas pris en charge.",
+	rate_limited: "Trop de tentatives. Patientez, puis réessayez.",
+	internal_error: "Une erreur est survenue. Réessayez.",
+	service_unavailable: "Crewmark est indisponible pour le moment. Réessayez bientôt.",
+
+	// Sign-in and memberships
+	invalid_credentials: "L’e-mail et le mot de passe ou le code ne correspondent pas.",
+	invite_code_invalid:
+		"Aucune organisation n’utilise ce code. Vérifiez-le auprès de votre administrateur.",
+	membership_not_pending: "Cette demande a déjà été traitée.",
+	confirmation_failed: "Ce mot de passe ou ce code est incorrect.",
+	sign_in_locked: "Trop de tentatives. La connexion est bloquée pour le moment.",
+	mail_unavailable: "L’e-mail n’a pas pu être envoyé. Réessayez dans un instant.",
+
+	// Cards and verification
+	card_not_active: "Cette carte n’est pas active.",
+	scan_already_recorded: "Ce scan figure déjà dans le journal.",
+	scan_site_unknown: "Ce site n’existe plus. Choisissez-en un autre.",
+
+	// Photos
+	photo_invalid: "Cette photo est inutilisable. Choisissez-en une autre.",
+
+	// People
+	request_already_decided: "Un autre administrateur a déjà traité cette demande.",
+	person_changed: "Quelqu’un a modifié cette personne pendant votre saisie.",
+	person_not_approved: "Cette personne n’est plus membre.",
+	last_admin: "Nommez d’abord un autre administrateur.",
+	card_not_issued: "Cette personne n’a pas encore de carte.",
+	card_already_issued: "Cette personne a déjà une carte.",
+	card_revoked: "Cette carte est révoquée et ne peut plus être modifiée.",
+	card_status_unchanged: "Cette carte a déjà ce statut.",
+
+	// Organisation, sites and roles
+	name_taken: "Ce nom est déjà utilisé.",
+
+	// Invitations and imports
+
+	fields: {
+		too_small: "C’est trop court.",
+		too_big: "C’est trop long.",
+	},
+};

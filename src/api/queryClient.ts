@@ -1,0 +1,73 @@
+import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
+import type { ErrorCode } from "./generated/types.gen";
+import { hasErrorCode, isServerUnreachable } from "./problem";
+
+const STALE_TIME_MS = 10_000;
+
+type RequestMeta = {
+	/** The caller presents every failure itself: no toast. */
+	isSilent?: boolean;
+	/** The caller presents these problems itself, for example beside a field. */
+	handledCodes?: ErrorCode[];
+};
+
+declare module "@tanstack/react-query" {
+	interface Register {
+		queryMeta: RequestMeta;
+		/** `isReadOnly` skips the refetch that follows a successful mutation. */
+		mutationMeta: RequestMeta & { isReadOnly?: boolean };
+	}
+}
+
+/** `retry` is present when repeating the request may succeed. */
+export type ReportFailure = (error: unknown, retry?: () => void) => void;
+
+export function createQueryClient(reportFailure: ReportFailure): QueryClient {
+	function handleError(
+		error: unknown,
+		{ isSilent, handledCodes = [] }: RequestMeta = {},
+		retry: () => Promise<unknown>,
+	): void {
+		// The session reacts to these two by leaving the screen.
+		if (hasErrorCode(error, "unauthenticated", "membership_not_approved")) return;
+		if (isSilent || hasErrorCode(error, ...handledCodes)) return;
+		// A failed retry is reported by this function again.
+		const retryRequest = (): void => void retry().catch(() => {});
+		reportFailure(error, isServerUnreachable(error) ? retryRequest : undefined);
+	}
+
+	const queryClient: QueryClient = new QueryClient({
+		// "always": a request fails at once when offline, instead of being replayed later.
+		defaultOptions: {
+			queries: {
+				networkMode: "always",
+				retry: false,
+				refetchOnReconnect: true,
+				staleTime: STALE_TIME_MS,
+			},
+			mutations: { networkMode: "always" },
+		},
+		queryCache: new QueryCache({
+			onError(error, query) {
+				// A refused query shows its screen's empty or error state instead of a toast.
+				if (!isServerUnreachable(error)) return;
+				handleError(error, query.meta, () =>
+					queryClient.refetchQueries({
+						type: "active",
+						predicate: ({ state }) => state.status === "error",
+					}),
+				);
+			},
+		}),
+		mutationCache: new MutationCache({
+			onError(error, variables, _result, mutation) {
+				handleError(error, mutation.meta, () => mutation.execute(variables));
+			},
+			// Any write can change any list or count, so all mounted queries are refetched.
+			onSuccess(_data, _variables, _result, mutation) {
+				if (!mutation.meta?.isReadOnly) void queryClient.invalidateQueries();
+			},
+		}),
+	});
+	return queryClient;
+}

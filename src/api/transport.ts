@@ -1,0 +1,68 @@
+import { utf8 } from "@scure/base";
+import axios, {
+	AxiosError,
+	type AxiosRequestConfig,
+	type AxiosResponse,
+	isAxiosError,
+	isCancel,
+} from "axios";
+import { isServerUnreachable } from "./problem";
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+export type SendRequest = (config: AxiosRequestConfig) => Promise<AxiosResponse>;
+
+export interface TransportListener {
+	/** Called after every request that the caller did not cancel. */
+	onReachabilityChange(isReachable: boolean): void;
+	/** Called for every response that has a `serverTime` field. */
+	onServerTime(serverTimeMs: number): void;
+}
+
+/** Enforces `timeout` by an abort signal: Android's own is not a deadline for the whole request. */
+async function sendWithDeadline(config: AxiosRequestConfig): Promise<AxiosResponse> {
+	const { timeout = REQUEST_TIMEOUT_MS, signal } = config;
+	const controller = new AbortController();
+	const abort = (): void => controller.abort();
+	const timer = setTimeout(abort, timeout);
+	if (signal?.aborted) abort();
+	signal?.addEventListener?.("abort", abort);
+	try {
+		return await axios.request({ ...config, timeout: 0, signal: controller.signal });
+	} catch (error) {
+		if (!isCancel(error) || signal?.aborted) throw error;
+		throw new AxiosError(`No response within ${timeout} ms`, AxiosError.ETIMEDOUT);
+	} finally {
+		clearTimeout(timer);
+		signal?.removeEventListener?.("abort", abort);
+	}
+}
+
+/** Reads a download as an ArrayBuffer, since React Native's Blob has no bytes in JavaScript. */
+async function sendDownload(config: AxiosRequestConfig): Promise<AxiosResponse> {
+	try {
+		return await sendWithDeadline({ ...config, responseType: "arraybuffer" });
+	} catch (error) {
+		const response = isAxiosError(error) ? error.response : undefined;
+		if (response && String(response.headers["content-type"]).includes("problem+json")) {
+			response.data = JSON.parse(utf8.encode(new Uint8Array(response.data)));
+		}
+		throw error;
+	}
+}
+
+export function createTransport(listener: TransportListener): SendRequest {
+	return async function sendRequest(config) {
+		try {
+			const isDownload = config.responseType === "blob";
+			const response = await (isDownload ? sendDownload(config) : sendWithDeadline(config));
+			const serverTime: unknown = response.data?.serverTime;
+			if (typeof serverTime === "string") listener.onServerTime(Date.parse(serverTime));
+			listener.onReachabilityChange(true);
+			return response;
+		} catch (error) {
+			if (!isCancel(error)) listener.onReachabilityChange(!isServerUnreachable(error));
+			throw error;
+		}
+	};
+}

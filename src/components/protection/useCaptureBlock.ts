@@ -1,0 +1,27 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useId, useState } from "react";
+import { useServices } from "@/services/ServicesContext";
+
+/**
+ * Blocks screen capture while the calling screen is focused. Returns true once the block is in
+ * place: render protected content only then.
+ */
+export function useCaptureBlock(): boolean {
+	const { screenCapture } = useServices();
+	const key = useId();
+	const isFocused = useIsFocused();
+	const [isBlocked, setIsBlocked] = useState(false);
+
+	useEffect(() => {
+		if (!isFocused) return;
+		let isCurrent = true;
+		void screenCapture.block(key).then(() => setIsBlocked(isCurrent));
+		return () => {
+			isCurrent = false;
+			setIsBlocked(false);
+			void screenCapture.unblock(key);
+		};
+	}, [screenCapture, key, isFocused]);
+
+	return isBlocked;
+}

@@ -1,0 +1,77 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { type ComponentType, type ReactElement, use } from "react";
+import { SheetProvider } from "@/components/ui";
+import { PersonHistoryScreen } from "@/features/audit/PersonHistoryScreen";
+import { SignInScreen } from "@/features/auth/SignInScreen";
+import { CardDetailsScreen } from "@/features/card/CardDetailsScreen";
+import { DeletionRequestsScreen } from "@/features/deletion/DeletionRequestsScreen";
+import { RequestDeletionScreen } from "@/features/deletion/RequestDeletionScreen";
+import { ImportRosterScreen } from "@/features/imports/ImportRosterScreen";
+import { InvitationsScreen } from "@/features/invitations/InvitationsScreen";
+import { InvitePersonScreen } from "@/features/invitations/InvitePersonScreen";
+import { ActivateScreen } from "@/features/membership/ActivateScreen";
+import { PendingScreen } from "@/features/membership/PendingScreen";
+import { OrganisationScreen } from "@/features/organisation/OrganisationScreen";
+import { SitesAndRolesScreen } from "@/features/organisation/SitesAndRolesScreen";
+import { PersonScreen } from "@/features/people/PersonScreen";
+import { SettingsScreen } from "@/features/settings/SettingsScreen";
+import { AccountContext } from "@/stores/AccountContext";
+import type { Membership } from "@/stores/session";
+import { useTheme } from "@/theme";
+import type { RootStackParamList } from "./routes";
+import { renderScreenLayout } from "./screenLayout";
+import { TabNavigator } from "./TabNavigator";
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function getHomeScreen(membership: Membership | null): ComponentType {
+	if (!membership) return ActivateScreen;
+	return membership.state === "approved" ? TabNavigator : PendingScreen;
+}
+
+export function RootNavigator(): ReactElement {
+	const { colorScheme, colors } = useTheme();
+	const activeAccount = use(AccountContext);
+	const membership = activeAccount?.membership ?? null;
+	const isApproved = membership?.state === "approved";
+	const baseTheme = colorScheme === "dark" ? DarkTheme : DefaultTheme;
+
+	return (
+		<NavigationContainer
+			documentTitle={{ enabled: false }}
+			theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+		>
+			<SheetProvider>
+				<Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+					{!activeAccount && (
+						<Stack.Group>
+							<Stack.Screen name="SignIn" component={SignInScreen} />
+						</Stack.Group>
+					)}
+					{activeAccount && (
+						<Stack.Group>
+							<Stack.Screen name="Home" component={getHomeScreen(membership)} />
+							<Stack.Screen name="AccountSettings" component={SettingsScreen} />
+							<Stack.Screen name="JoinOrganisation" component={ActivateScreen} />
+							<Stack.Screen name="RequestDeletion" component={RequestDeletionScreen} />
+						</Stack.Group>
+					)}
+					{isApproved && <Stack.Screen name="CardDetails" component={CardDetailsScreen} />}
+					{isApproved && membership.appRole === "admin" && (
+						<Stack.Group>
+							<Stack.Screen name="Person" component={PersonScreen} />
+							<Stack.Screen name="PersonHistory" component={PersonHistoryScreen} />
+							<Stack.Screen name="Organisation" component={OrganisationScreen} />
+							<Stack.Screen name="SitesAndRoles" component={SitesAndRolesScreen} />
+							<Stack.Screen name="DeletionRequests" component={DeletionRequestsScreen} />
+							<Stack.Screen name="InvitePerson" component={InvitePersonScreen} />
+							<Stack.Screen name="Invitations" component={InvitationsScreen} />
+							<Stack.Screen name="ImportRoster" component={ImportRosterScreen} />
+						</Stack.Group>
+					)}
+				</Stack.Navigator>
+			</SheetProvider>
+		</NavigationContainer>
+	);
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+import { ErrorBoundary, ErrorState, Screen, ToastViewport } from "@/components/ui";
+import type { ActiveAccount } from "@/stores/AccountContext";
+import { useStores } from "@/stores/StoresContext";
+import type { SessionState } from "@/stores/session";
+import { useDeviceEvents } from "@/stores/useDeviceEvents";
+import { AccountScope } from "./AccountScope";
+import { RootNavigator } from "./RootNavigator";
+
+function getActiveAccount(state: SessionState): ActiveAccount | null {
+	if (state.status !== "signedIn") return null;
+	const { account, organisationId } = state;
+	const membership = account.memberships.find((item) => item.organisationId === organisationId);
+	return { account, membership: membership ?? null };
+}
+
+/** Changes whenever what the user may see changes. */
+function getScopeKey(activeAccount: ActiveAccount | null): string {
+	const { account, membership } = activeAccount ?? {};
+	return [account?.userId, membership?.id, membership?.state, membership?.appRole].join("/");
+}
+
+export function SessionRoot(): ReactElement {
+	const { session } = useStores();
+	const state = useStore(session.store);
+	useDeviceEvents();
+
+	if (state.status === "restoring") return <Screen>{null}</Screen>;
+	if (state.status === "restoreFailed") {
+		return (
+			<Screen>
+				<ErrorState onRetry={session.restore} />
+			</Screen>
+		);
+	}
+	const activeAccount = getActiveAccount(state);
+	return (
+		<ErrorBoundary>
+			<AccountScope key={getScopeKey(activeAccount)} activeAccount={activeAccount}>
+				<RootNavigator />
+			</AccountScope>
+			<ToastViewport />
+		</ErrorBoundary>
+	);
+}

@@ -1,0 +1,47 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+
+export type TabParamList = {
+	Card: undefined;
+	Scan: undefined;
+	Approvals: undefined;
+	People: undefined;
+	Log: undefined;
+	Settings: undefined;
+};
+
+export type RootStackParamList = {
+	// Signed out
+	SignIn: undefined;
+
+	// Signed in
+	Home: NavigatorScreenParams<TabParamList> | undefined;
+	/** Settings for a user who has no tabs. */
+	AccountSettings: undefined;
+	JoinOrganisation: undefined;
+
+	RequestDeletion: undefined;
+
+	// Approved member
+	CardDetails: undefined;
+
+	// Admin: people
+	Person: { membershipId: string };
+
+	// Admin: organisation
+	PersonHistory: { membershipId: string; fullName: string };
+	Organisation: undefined;
+	SitesAndRoles: undefined;
+	DeletionRequests: undefined;
+
+	// Admin: roster
+	InvitePerson: undefined;
+	Invitations: undefined;
+	ImportRoster: undefined;
+};
+
+// Types useNavigation() in features, which do not import this directory.
+declare global {
+	namespace ReactNavigation {
+		interface RootParamList extends RootStackParamList {}
+	}
+}

@@ -1,0 +1,30 @@
+import type { StoreApi } from "zustand";
+import { type Api, createApi } from "@/api/createApi";
+import type { Services } from "@/services/Services";
+import { type ConnectionState, createConnectionStore } from "./connectionStore";
+import { createPreferencesStore, type Preferences } from "./preferencesStore";
+import { createServerClock, type ServerClock } from "./serverClock";
+import { createSession, type Session } from "./session";
+
+/** The state that outlives a screen. One set exists per `<App>`. */
+export interface Stores {
+	api: Api;
+	connection: StoreApi<ConnectionState>;
+	preferences: StoreApi<Preferences>;
+	serverClock: ServerClock;
+	session: Session;
+}
+
+export function createStores(services: Services): Stores {
+	const connection = createConnectionStore(services.network.isConnected());
+	const preferences = createPreferencesStore(services.preferences);
+	const serverClock = createServerClock(services);
+	const api = createApi(services, {
+		onReachabilityChange: (isServerReachable) => connection.setState({ isServerReachable }),
+		onServerTime: serverClock.synchronise,
+		onSessionExpired: () => void session.expire(),
+		onMembershipChanged: () => void session.reloadAccount().catch(() => {}),
+	});
+	const session: Session = createSession(services, api);
+	return { api, connection, preferences, serverClock, session };
+}

@@ -1,0 +1,43 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { useServices } from "@/services/ServicesContext";
+import { useStores } from "./StoresContext";
+
+const PROBE_INTERVAL_MS = 15_000;
+
+/** Restores the session, and refreshes server data on foreground and on reconnection. */
+export function useDeviceEvents(): void {
+	const { appState, network } = useServices();
+	const { connection, serverClock, session } = useStores();
+
+	useEffect(() => {
+		function refreshSession(): void {
+			const hasFailed = session.store.getState().status === "restoreFailed";
+			// A failure is recorded in the connection store, and the probe tries again.
+			(hasFailed ? session.restore() : session.reloadAccount()).catch(() => {});
+		}
+
+		void session.restore();
+		const probeTimer = setInterval(() => {
+			serverClock.observe();
+			const isActive = appState.getStatus() === "active";
+			if (isActive && !connection.getState().isServerReachable) refreshSession();
+		}, PROBE_INTERVAL_MS);
+		const subscriptions = [
+			appState.subscribe((status) => {
+				serverClock.observe();
+				focusManager.setFocused(status !== "background");
+				if (status === "active") refreshSession();
+			}),
+			network.subscribe((isConnected) => {
+				onlineManager.setOnline(isConnected);
+				if (isConnected) refreshSession();
+				else connection.setState({ isServerReachable: false });
+			}),
+		];
+		return () => {
+			clearInterval(probeTimer);
+			for (const unsubscribe of subscriptions) unsubscribe();
+		};
+	}, [appState, network, connection, serverClock, session]);
+}
