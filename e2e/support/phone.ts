@@ -1,0 +1,41 @@
+import type { Page } from "@playwright/test";
+import jsQR from "jsqr";
+import { PNG } from "pngjs";
+import { expect } from "./fixtures";
+
+export function openTab(page: Page, name: string) {
+	return page.getByRole("tab", { name }).click();
+}
+
+export function pressButton(page: Page, name: string | RegExp) {
+	return page.getByRole("button", { name, exact: true }).click();
+}
+
+export function getDeviceState(page: Page) {
+	return page.evaluate(() => window.crewmarkPreview.getState());
+}
+
+export function setAirplaneMode(page: Page, isEnabled: boolean) {
+	return page.evaluate((value) => window.crewmarkPreview.setAirplaneMode(value), isEnabled);
+}
+
+/** Shows `text` to the fake camera once the scanner is on screen. */
+export async function scanCode(page: Page, text: string) {
+	await page.waitForFunction(() => window.crewmarkPreview.getState().isScanning);
+	await page.evaluate((value) => window.crewmarkPreview.emitScan(value), text);
+}
+
+export function decodeQrCode(pngBytes: Buffer): string | null {
+	const { data, width, height } = PNG.sync.read(pngBytes);
+	return jsQR(Uint8ClampedArray.from(data), width, height)?.data ?? null;
+}
+
+/** Decodes the QR code from the page's pixels, waiting until there is one. */
+export async function readQrCode(page: Page): Promise<string> {
+	let text: string | null = null;
+	await expect(async () => {
+		text = decodeQrCode(await page.screenshot());
+		expect(text).not.toBeNull();
+	}).toPass({ timeout: 20_000 });
+	return text;
+}
