@@ -22,7 +22,6 @@ create table invitations (
   foreign key (org_id, site_id) references sites (org_id, id)
 );
 create index on invitations (org_id, sort_name, id);
-create index on invitations (sent_at);
 
 -- In hours, because the length of a day depends on the session's time zone.
 create function get_invitation_expiry(sent_at timestamptz) returns timestamptz language sql stable
@@ -39,3 +38,65 @@ grant execute on function get_invitation_expiry, get_invitation_state to crewmar
 alter table invitations enable row level security;
 grant select, insert, update, delete on invitations to crewmark_request;
 create policy admin_all on invitations using (org_id = (select get_authorised_org_id('admin')));
+
+-- An invitee is not a member yet, so they reach their invitations through the functions below.
+
+create function list_own_invitations()
+returns table (id uuid, org_id uuid, organisation_name text, full_name text, employment_type text,
+               role_name text, site_name text, expires_on date)
+language sql stable security definer set search_path = public, pg_temp
+begin atomic
+  select i.id, i.org_id, o.name, i.full_name, i.employment_type, r.name, s.name, i.expires_on
+  from invitations i
+  join organisations o on o.id = i.org_id
+  join roles r on r.id = i.role_id
+  join sites s on s.id = i.site_id
+  where i.email = (select email from profiles where user_id = get_user_id())
+    and get_invitation_state(i.sent_at, i.is_declined) = 'waiting'
+  order by i.sent_at desc, i.id;
+end;
+
+-- Returns false unless invitation_id is a waiting invitation of the caller's.
+create function decline_invitation(invitation_id uuid) returns boolean
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  update invitations set is_declined = true
+  where id = invitation_id and id in (select id from list_own_invitations());
+  return found;
+end $$;
+
+-- request_membership for a waiting invitation of the caller's. No row for any other id.
+create function request_invited_membership(invitation_id uuid)
+returns table (organisation_id uuid, membership_id uuid, is_new_request boolean)
+language sql security definer set search_path = public, pg_temp
+begin atomic
+  select request.*
+  from list_own_invitations() i
+  join organisations o on o.id = i.org_id
+  cross join request_membership(o.invite_code, i.full_name) as request
+  where i.id = invitation_id;
+end;
+
+-- Moves the card details of the invitation that matches the caller's membership to its proposal.
+create function consume_invitation(target_membership_id uuid) returns void
+language sql security definer set search_path = public, pg_temp
+begin atomic
+  with consumed as (
+    delete from invitations i using memberships m
+    where m.id = target_membership_id and m.user_id = get_user_id()
+      and m.state in ('pending', 'approved') and i.org_id = m.org_id and i.email = m.email
+    returning i.*, m.state
+  )
+  insert into card_proposals
+    (membership_id, org_id, employment_type, role_id, site_id, expires_on, card_number)
+  select target_membership_id, org_id, employment_type, role_id, site_id, expires_on, card_number
+  from consumed
+  where state = 'pending' and get_invitation_state(sent_at, is_declined) = 'waiting'
+  on conflict (membership_id) do update
+  set employment_type = excluded.employment_type, role_id = excluded.role_id,
+      site_id = excluded.site_id, expires_on = excluded.expires_on,
+      card_number = excluded.card_number;
+end;
+
+grant execute on function list_own_invitations, decline_invitation, request_invited_membership,
+  consume_invitation to crewmark_request;

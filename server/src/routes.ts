@@ -4,9 +4,12 @@ import { approvalRoutes } from "./approvals/routes.ts";
 import { auditRoutes } from "./audit/routes.ts";
 import { authRoutes } from "./auth/routes.ts";
 import { deletionRoutes } from "./deletion/routes.ts";
+import { exportRoutes } from "./exports/routes.ts";
 import { healthRoutes } from "./health/routes.ts";
 import { holderRoutes } from "./holder/routes.ts";
 import type { Route } from "./http/route.ts";
+import { importRoutes } from "./imports/routes.ts";
+import { invitationRoutes } from "./invitations/routes.ts";
 import { membershipRoutes } from "./memberships/routes.ts";
 import { organisationRoutes } from "./organisation/routes.ts";
 import { peopleRoutes } from "./people/routes.ts";
@@ -30,6 +33,9 @@ export const routes: Route[] = [
 	...organisationRoutes,
 	...siteAndRoleRoutes,
 	...approvalRoutes,
+	...invitationRoutes,
+	...importRoutes,
+	...exportRoutes,
 	...peopleRoutes,
 	...accreditationRoutes,
 ];

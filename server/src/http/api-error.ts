@@ -44,6 +44,18 @@ export const STATUS_BY_ERROR_CODE = {
 	name_taken: 409,
 
 	// Invitations and imports
+	invitation_unavailable: 404,
+	import_changed: 409,
+	import_too_many_rows: 413,
+	import_workbook_too_large: 413,
+	import_not_utf8: 422,
+	import_unreadable: 422,
+	import_unclosed_quote: 422,
+	import_no_rows: 422,
+	import_missing_columns: 422,
+	import_duplicate_column: 422,
+	import_date_order_required: 422,
+	import_has_errors: 422,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
@@ -65,11 +77,12 @@ export const problemSchema = z
 		detail: z.string(),
 		errors: z.array(fieldErrorSchema).optional(),
 		retryAfterSeconds: z.int().optional(),
+		rowNumber: z.int().optional().describe("The row at which an uploaded file cannot be read."),
 	})
 	.meta({ id: "Problem", description: "RFC 9457 problem details." });
 export type Problem = z.infer<typeof problemSchema>;
 
-type ProblemExtensions = Pick<Problem, "errors" | "retryAfterSeconds">;
+type ProblemExtensions = Pick<Problem, "errors" | "retryAfterSeconds" | "rowNumber">;
 
 export class ApiError extends Error {
 	readonly code: ErrorCode;

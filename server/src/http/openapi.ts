@@ -10,9 +10,12 @@ import { problemSchema } from "./api-error.ts";
 import { isRawBody } from "./input.ts";
 import type { Route } from "./route.ts";
 
+const BINARY_SCHEMA = { type: "string", format: "binary" } as const;
+
 function describeBinaryContent(contentTypes: string[]): ZodContentObject {
-	const schema = { type: "string", format: "binary" } as const;
-	return Object.fromEntries(contentTypes.map((contentType) => [contentType, { schema }]));
+	return Object.fromEntries(
+		contentTypes.map((contentType) => [contentType, { schema: BINARY_SCHEMA }]),
+	);
 }
 
 function describeRoute(route: Route): RouteConfig {
@@ -23,7 +26,7 @@ function describeRoute(route: Route): RouteConfig {
 	const responseContent =
 		response instanceof z.ZodType
 			? { "application/json": { schema: response } }
-			: describeBinaryContent([response.contentType]);
+			: { [response.contentType]: { schema: response.lineSchema ?? BINARY_SCHEMA } };
 
 	return {
 		operationId,

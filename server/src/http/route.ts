@@ -15,6 +15,8 @@ import { type InputSchemas, parseInput, type RawBody, type RouteInput } from "./
 /** A response that is not JSON. The handler returns a Buffer, or streams and returns nothing. */
 export interface BinaryResponse {
 	contentType: string;
+	/** Describes each line of a stream of JSON lines. */
+	lineSchema?: z.ZodType;
 }
 
 type Schema = z.ZodType | undefined;

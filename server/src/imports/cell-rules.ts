@@ -12,7 +12,8 @@ export interface RuleContext extends StoredData {
 }
 
 export type ValueColumn = Exclude<ImportColumn, "email">;
-export type ValueField = "fullName" | "employmentType" | "role" | "site" | "expiresOn" | "cardNumber";
+export type ValueField =
+	"fullName" | "employmentType" | "role" | "site" | "expiresOn" | "cardNumber";
 
 /** How one column's cells are read and validated. A rule never sees a blank cell. */
 interface CellRule {
@@ -60,7 +61,8 @@ export const CELL_RULES: Record<ValueColumn, CellRule> = {
 		parse: (cell, { dateColumn }) => getCellDate(dateColumn, cell),
 		getErrorCode(cell, { dateColumn, today }) {
 			const date = getCellDate(dateColumn, cell);
-			if (date === null) return isAmbiguousDate(dateColumn, cell) ? "date_ambiguous" : "date_invalid";
+			if (date === null)
+				return isAmbiguousDate(dateColumn, cell) ? "date_ambiguous" : "date_invalid";
 			if (getExpiryError(date, today) === null) return null;
 			return date < today ? "expiry_in_past" : "expiry_too_far";
 		},

@@ -28,7 +28,11 @@ function createRowError(row: RosterRow, column: ImportColumn | null, code: RowEr
 }
 
 /** Every row that shares a value is in error, because the file does not say which one is right. */
-function listDuplicateErrors(row: RosterRow, column: UniqueColumn, context: PlanContext): RowError[] {
+function listDuplicateErrors(
+	row: RosterRow,
+	column: UniqueColumn,
+	context: PlanContext,
+): RowError[] {
 	const otherRowNumber = context.rowNumbersByValue[column]
 		.get(row.cells[column])
 		?.find((rowNumber) => rowNumber !== row.rowNumber);
@@ -79,7 +83,14 @@ export function planRow(row: RosterRow, context: PlanContext): PreviewRow {
 	const { email } = row.cells;
 	const person = context.peopleByEmail.get(email);
 	const values = parseValues(row, context);
-	const base = { rowNumber: row.rowNumber, email, ...values, changes: [], skipReason: null, errors: [] };
+	const base = {
+		rowNumber: row.rowNumber,
+		email,
+		...values,
+		changes: [],
+		skipReason: null,
+		errors: [],
+	};
 
 	if (row.hasExtraCells) {
 		return { ...base, action: "error", errors: [createRowError(row, null, "extra_cells")] };
@@ -98,10 +109,12 @@ export function planRow(row: RosterRow, context: PlanContext): PreviewRow {
 	];
 	if (errors.length > 0) return { ...base, action: "error", errors };
 
-	const changes = person ? columns.map((column) => {
-		const { field } = CELL_RULES[column];
-		return { column, from: person[field], to: values[field] ?? "" };
-	}) : [];
+	const changes = person
+		? columns.map((column) => {
+				const { field } = CELL_RULES[column];
+				return { column, from: person[field], to: values[field] ?? "" };
+			})
+		: [];
 	if (person === undefined || person.kind === "expired_invitation") {
 		return { ...base, action: "invite", changes };
 	}

@@ -61,8 +61,14 @@ export async function planImport(
 	for (const { action } of rows) counts[action] += 1;
 	const rowsToWrite = rows.filter(({ action }) => action === "invite" || action === "update");
 	const labels = {
-		role: selectLabels(storedData.labels.role, rowsToWrite.map(({ role }) => role)),
-		site: selectLabels(storedData.labels.site, rowsToWrite.map(({ site }) => site)),
+		role: selectLabels(
+			storedData.labels.role,
+			rowsToWrite.map(({ role }) => role),
+		),
+		site: selectLabels(
+			storedData.labels.site,
+			rowsToWrite.map(({ site }) => site),
+		),
 	};
 	const preview = {
 		previewHash: await hashRows(rowsToWrite),

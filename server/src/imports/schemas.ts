@@ -82,7 +82,10 @@ const previewRowSchema = z
 		skipReason: skipReasonSchema.nullable(),
 		errors: z.array(rowErrorSchema),
 	})
-	.meta({ id: "ImportRow", description: "The file's values: null for a blank or unreadable cell." });
+	.meta({
+		id: "ImportRow",
+		description: "The file's values: null for a blank or unreadable cell.",
+	});
 export type PreviewRow = z.infer<typeof previewRowSchema>;
 
 export const importPreviewSchema = z

@@ -1,5 +1,6 @@
 import { accountPurgeJobs } from "../auth/purge-jobs.ts";
 import { completeDueDeletionsJob } from "../deletion/completion-job.ts";
+import { purgeInvitationsJob } from "../invitations/purge-job.ts";
 import { deliverOutboxJob } from "../mail/delivery-job.ts";
 import { purgeUnusedPhotosJob } from "../photos/purge-job.ts";
 import { queueWeeklyDigestsJob } from "../reminders/digest-job.ts";
@@ -16,4 +17,5 @@ export const jobs: Job[] = [
 	completeDueDeletionsJob,
 	queueExpiryRemindersJob,
 	queueWeeklyDigestsJob,
+	purgeInvitationsJob,
 ];

@@ -1,6 +1,6 @@
 import sql from "sql-template-tag";
 import { recordAuditEntry } from "../audit/record.ts";
-import { queryOptionalRow, queryRow, queryRows } from "../database/query.ts";
+import { executeStatement, queryOptionalRow, queryRow, queryRows } from "../database/query.ts";
 import type { Transaction } from "../database/transaction.ts";
 import { ApiError } from "../http/api-error.ts";
 import type { EncodedPhoto } from "../photos/encode.ts";
@@ -12,7 +12,7 @@ const SELECT_OWN_MEMBERSHIPS = sql`
 	from memberships m join organisations o on o.id = m.org_id
 	where m.user_id = (select get_user_id())`;
 
-interface RequestOutcome {
+export interface RequestOutcome {
 	organisationId: string;
 	membershipId: string;
 	isNewRequest: boolean;
@@ -39,6 +39,15 @@ export async function requestMembership(
 		sql`select * from request_membership(${inviteCode}, ${fullName})`,
 	);
 	if (!outcome) throw new ApiError("invite_code_invalid", "No organisation has this inviteCode");
+	return completeMembershipRequest(transaction, outcome);
+}
+
+/** An invitation to the applicant's address supplies the card details, however they applied. */
+export async function completeMembershipRequest(
+	transaction: Transaction,
+	outcome: RequestOutcome,
+): Promise<Membership> {
+	await executeStatement(transaction, sql`select consume_invitation(${outcome.membershipId})`);
 	if (outcome.isNewRequest) {
 		await recordAuditEntry(transaction, outcome, {
 			action: "membership.request",

@@ -22,7 +22,8 @@ export async function readDateColumn(
 	const dates = await mapInBatches(values, (value) => ({ value, ...parseDate(value) }));
 	const readingsByCell = new Map(dates.map((date) => [date.value, date]));
 	const dependentDates = dates.filter(({ dayFirst, monthFirst }) => dayFirst !== monthFirst);
-	const example = dependentDates.find((date) => date.dayFirst && date.monthFirst) ?? dependentDates[0];
+	const example =
+		dependentDates.find((date) => date.dayFirst && date.monthFirst) ?? dependentDates[0];
 	if (example === undefined) return { order: null, question: null, readingsByCell };
 	if (chosenOrder) return { order: chosenOrder, question: null, readingsByCell };
 

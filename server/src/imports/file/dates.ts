@@ -39,7 +39,9 @@ function parseDateNumber(text: string): string | null {
 	return formatISO(addDays(EXCEL_EPOCH, Number.parseInt(text, 10)), { representation: "date" });
 }
 
-function parseWithYearFirstOrMonthName([first = "", second = "", third = ""]: string[]): string | null {
+function parseWithYearFirstOrMonthName([first = "", second = "", third = ""]: string[]):
+	| string
+	| null {
 	const secondMonth = findMonthWording(second)?.term;
 	if (/^\d{4}$/.test(first)) return formatDate(first, secondMonth ?? second, third);
 	if (secondMonth) return formatDate(third, secondMonth, first);
@@ -49,7 +51,11 @@ function parseWithYearFirstOrMonthName([first = "", second = "", third = ""]: st
 
 export function parseDate(cell: string): DateReadings {
 	const text = removeAccents(cell).toLowerCase().replace(TIME_OF_DAY, "");
-	const parts = text.replace(WEEKDAY, "").replace(FILLER_WORDS, "").match(/\d+|[a-z]+/g) ?? [];
+	const parts =
+		text
+			.replace(WEEKDAY, "")
+			.replace(FILLER_WORDS, "")
+			.match(/\d+|[a-z]+/g) ?? [];
 	const [first = "", second = "", year = ""] = parts;
 	if (parts.length === 3 && /^\d{1,2} \d{1,2}$/.test(`${first} ${second}`)) {
 		return {

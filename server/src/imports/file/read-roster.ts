@@ -28,7 +28,9 @@ export interface Roster {
 }
 
 function normaliseCell(text = ""): string {
-	return unescapeFormula(normaliseLine(text)).slice(0, MAX_CELL_LENGTH).replace(/\p{Cs}/u, "");
+	return unescapeFormula(normaliseLine(text))
+		.slice(0, MAX_CELL_LENGTH)
+		.replace(/\p{Cs}/u, "");
 }
 
 /** Also accepts the forms that mail programs copy: "mailto:a@b.c" and "Name <a@b.c>". */

@@ -6,7 +6,7 @@ import { hasContent, MAX_READ_ROW_COUNT, MAX_UNPACKED_BYTES, type Sheet } from "
 export type WorkbookReply = Sheet[] | "too_large" | "unreadable";
 
 /** Reads the declared sizes. fflate never unpacks an entry beyond its declared size. */
-function getUnpackedByteCount(bytes: Uint8Array): number {
+function getUnpackedByteCount(bytes: Uint8Array<ArrayBuffer>): number {
 	let byteCount = 0;
 	unzipSync(bytes, {
 		filter({ originalSize }) {
@@ -21,7 +21,7 @@ function formatCell(value: unknown): string {
 	return value instanceof Date ? (value.toJSON()?.slice(0, 10) ?? "#DATE") : String(value ?? "");
 }
 
-async function parseWorkbook(bytes: Uint8Array): Promise<WorkbookReply> {
+async function parseWorkbook(bytes: Uint8Array<ArrayBuffer>): Promise<WorkbookReply> {
 	if (getUnpackedByteCount(bytes) > MAX_UNPACKED_BYTES) return "too_large";
 	const sheets = await readXlsxFile(new Blob([bytes]));
 	return sheets.map(({ sheet, data }) => ({
@@ -33,7 +33,7 @@ async function parseWorkbook(bytes: Uint8Array): Promise<WorkbookReply> {
 	}));
 }
 
-process.once("message", async (bytes: Uint8Array) => {
+process.once("message", async (bytes: Uint8Array<ArrayBuffer>) => {
 	const reply = await parseWorkbook(bytes).catch((): WorkbookReply => "unreadable");
 	process.send?.(reply, () => process.disconnect());
 });
