@@ -3,6 +3,7 @@ import { type Api, createApi } from "@/api/createApi";
 import type { Services } from "@/services/Services";
 import { type ConnectionState, createConnectionStore } from "./connectionStore";
 import { createPreferencesStore, type Preferences } from "./preferencesStore";
+import { createScanQueue, type ScanQueue } from "./scanQueue";
 import { createServerClock, type ServerClock } from "./serverClock";
 import { createSession, type Session } from "./session";
 
@@ -11,6 +12,7 @@ export interface Stores {
 	api: Api;
 	connection: StoreApi<ConnectionState>;
 	preferences: StoreApi<Preferences>;
+	scanQueue: ScanQueue;
 	serverClock: ServerClock;
 	session: Session;
 }
@@ -26,5 +28,6 @@ export function createStores(services: Services): Stores {
 		onMembershipChanged: () => void session.reloadAccount().catch(() => {}),
 	});
 	const session: Session = createSession(services, api);
-	return { api, connection, preferences, serverClock, session };
+	const scanQueue = createScanQueue(services, api.createClient(null), session.store);
+	return { api, connection, preferences, scanQueue, serverClock, session };
 }
