@@ -1,3 +1,4 @@
+import { setMaxListeners } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
 import sql from "sql-template-tag";
 import { queryRow } from "../database/query.ts";
@@ -42,6 +43,7 @@ async function repeatJob(dependencies: Dependencies, job: Job, signal: AbortSign
 /** Returns a function that stops the jobs and waits for the batches in progress. */
 export function startJobs(dependencies: Dependencies, jobs: Job[]): () => Promise<void> {
 	const controller = new AbortController();
+	setMaxListeners(jobs.length, controller.signal);
 	const loops = jobs.map((job) => repeatJob(dependencies, job, controller.signal));
 	return async () => {
 		controller.abort();
