@@ -11,7 +11,7 @@ export const approvalRequestSchema = z
 		fullName: z.string(),
 		email: z.string(),
 		requestedAt: instantSchema,
-		proposal: cardProposalSchema.nullable(),
+		proposal: z.union([cardProposalSchema, z.null()]),
 		isComplete: z.boolean().describe("The proposal has a photo and valid card fields."),
 	})
 	.meta({ id: "ApprovalRequest" });

@@ -10,14 +10,12 @@ import { calendarDateSchema, idSchema } from "../http/fields.ts";
 const MAX_VALIDITY_YEARS = 10;
 
 /** The fields that an approval, an edit and an invitation have in common. */
-export const cardFieldsSchema = z
-	.object({
-		employmentType: employmentTypeSchema,
-		roleId: idSchema,
-		siteId: idSchema,
-		expiresOn: calendarDateSchema.describe("From today to 10 years ahead, when it changes."),
-	})
-	.meta({ id: "CardFields" });
+export const cardFieldsSchema = z.object({
+	employmentType: employmentTypeSchema,
+	roleId: idSchema,
+	siteId: idSchema,
+	expiresOn: calendarDateSchema.describe("From today to 10 years ahead, when it changes."),
+});
 export type CardFields = z.infer<typeof cardFieldsSchema>;
 
 /** The organisation's data that card fields are validated against. */

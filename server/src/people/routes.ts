@@ -75,7 +75,7 @@ export const peopleRoutes: Route[] = [
 		path: "/people/:id",
 		access: "admin",
 		params: idParamsSchema,
-		response: z.object({ person: personSchema.nullable() }),
+		response: z.object({ person: z.union([personSchema, z.null()]) }),
 		async handler({ params, caller, runTransaction }) {
 			const person = await runTransaction((transaction) =>
 				findPerson(transaction, caller.organisationId, params.id),

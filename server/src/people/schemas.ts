@@ -78,7 +78,7 @@ const memberShape = {
 };
 
 export const personSummarySchema = z
-	.object({ ...memberShape, card: cardSummarySchema.nullable() })
+	.object({ ...memberShape, card: z.union([cardSummarySchema, z.null()]) })
 	.meta({ id: "PersonSummary" });
 export type PersonSummary = z.infer<typeof personSummarySchema>;
 
@@ -86,9 +86,9 @@ export const cardProposalSchema = z
 	.object({
 		photoId: idSchema.nullable(),
 		photoPath: z.string().nullable(),
-		employmentType: employmentTypeSchema.nullable(),
-		role: namedReferenceSchema.nullable(),
-		site: namedReferenceSchema.nullable(),
+		employmentType: z.union([employmentTypeSchema, z.null()]),
+		role: z.union([namedReferenceSchema, z.null()]),
+		site: z.union([namedReferenceSchema, z.null()]),
 		expiresOn: calendarDateSchema.nullable(),
 		cardNumber: z.string().nullable(),
 	})
@@ -100,8 +100,8 @@ export const personSchema = z
 		...memberShape,
 		state: membershipStateSchema,
 		updatedAt: instantSchema.describe("The revision that a save must be based on."),
-		card: cardSchema.nullable(),
-		proposal: cardProposalSchema.nullable(),
+		card: z.union([cardSchema, z.null()]),
+		proposal: z.union([cardProposalSchema, z.null()]),
 	})
 	.meta({ id: "Person" });
 export type Person = z.infer<typeof personSchema>;

@@ -16,6 +16,7 @@ export { SearchField } from "./fields/SearchField";
 export { SegmentedControl } from "./fields/SegmentedControl";
 export { SelectField } from "./fields/SelectField";
 export { TextField } from "./fields/TextField";
+export { useFieldBinding } from "./form/FormFields";
 export { setServerErrors, submitForm } from "./form/formActions";
 export { getValidationOptions, useAppForm, withFieldGroup, withForm } from "./form/useAppForm";
 export { useDiscardGuard } from "./form/useDiscardGuard";

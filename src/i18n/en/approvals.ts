@@ -1,1 +1,46 @@
-export const approvals = {};
+export const approvals = {
+	invitations: "Invitations",
+	tabLabel_one: "Approvals, {{count}} pending",
+	tabLabel_other: "Approvals, {{count}} pending",
+	empty: {
+		title: "No pending requests",
+		message: "People appear here when they enter your invite code or accept an invitation.",
+	},
+	approve: {
+		action: "Approve",
+		actionFor: "Approve {{name}}",
+		title: "Approve request",
+		requested: "Requested: {{date}}",
+		issueCard: "Issue a card now",
+		withCard: "Approve and issue card",
+		withoutCard: "Approve without a card",
+		done: "{{name}} is approved.",
+	},
+	reject: {
+		action: "Reject",
+		actionFor: "Reject {{name}}",
+		title: "Reject {{name}}’s request?",
+		message: "They get your reason by e-mail, and can apply again.",
+		confirm: "Reject request",
+		done: "{{name}}’s request is rejected.",
+	},
+	review: {
+		open: "Review photos in bulk",
+		openHint: "Approve the requests that have every card detail",
+		title: "Review photos",
+		hint: "Select each photo that clearly shows the person. They join as holders.",
+		selectAll: "Select all",
+		until: "Until {{date}}",
+		approve_one: "Approve {{count}} request",
+		approve_other: "Approve {{count}} requests",
+		done_one: "{{count}} request approved.",
+		done_other: "{{count}} requests approved.",
+		skipped_one: "{{count}} had changed and was skipped.",
+		skipped_other: "{{count}} had changed and were skipped.",
+		empty: {
+			title: "No complete requests left",
+			message: "Approve any others one at a time, adding what they lack.",
+			action: "Back to Approvals",
+		},
+	},
+};

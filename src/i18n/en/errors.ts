@@ -46,6 +46,10 @@ export const errors = {
 	// Invitations and imports
 
 	fields: {
+		expiry_in_past: "Choose today or a later date.",
+		expiry_too_far: "Choose a date within 10 years.",
+		choice_unavailable: "This is archived. Choose another.",
+		photo_unavailable: "This photo is no longer available. Add it again.",
 		too_small: "This is too short.",
 		too_big: "This is too long.",
 	},

@@ -48,6 +48,10 @@ export const errors: typeof english = {
 	// Invitations and imports
 
 	fields: {
+		expiry_in_past: "Choisissez aujourd’hui ou une date ultérieure.",
+		expiry_too_far: "Choisissez une date dans les 10 ans.",
+		choice_unavailable: "Ce choix est archivé. Faites-en un autre.",
+		photo_unavailable: "Cette photo n’est plus disponible. Ajoutez-la à nouveau.",
 		too_small: "C’est trop court.",
 		too_big: "C’est trop long.",
 	},

@@ -19,7 +19,7 @@ type FieldBinding<Value> = {
 };
 
 /** Subscribes through the store: React Compiler would memoise reads of the mutable `field.state`. */
-function useFieldBinding<Value>(): FieldBinding<Value> {
+export function useFieldBinding<Value>(): FieldBinding<Value> {
 	const field = useFieldContext<Value>();
 	const value = useStore(field.store, (state) => state.value);
 	// A zod issue is an object; a server error or a function validator's result is a string.
