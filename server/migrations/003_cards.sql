@@ -131,17 +131,24 @@ create trigger apply_card_rules before update on identity_records
 create trigger set_updated_at before update on identity_records
   for each row execute function set_updated_at();
 
+-- Once per statement, so that an import that renames many people updates their cards as one set.
 create function apply_membership_change_to_card() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  changed_ids uuid[] := array(
+    select id from (select id, full_name, state = 'removed' from new_rows
+                    except select id, full_name, state = 'removed' from old_rows) as changed);
 begin
+  if changed_ids = '{}' then return null; end if;
   update identity_records
   set version = version + 1,
-      status = case when new.state = 'removed' then 'revoked' else status end
-  where membership_id = new.id and status <> 'revoked';
+      status = case when membership_id in (select id from new_rows where state = 'removed')
+                    then 'revoked' else status end
+  where membership_id = any (changed_ids) and status <> 'revoked';
   return null;
 end $$;
-create trigger apply_membership_change_to_card after update on memberships for each row
-  when (new.full_name <> old.full_name or (new.state = 'removed' and old.state <> 'removed'))
+create trigger apply_membership_change_to_card after update on memberships
+  referencing old table as old_rows new table as new_rows
   execute function apply_membership_change_to_card();
 
 create function get_display_status(status text, expires_on date, today date) returns text

@@ -62,6 +62,7 @@ describe("a CSV file", () => {
 		["mixed line ends", joinRows().replace("\n", "\r\n")],
 		["title rows", `Roster, "North", March\nName;Priya\n\n${joinRows(undefined, ";")}`],
 		["empty rows", joinRows([HEADERS, [""], ZOE, ["", "", " "], SAM, [""]])],
+		["rules between rows", joinRows([HEADERS, ["-----"], ZOE, SAM, ["====="]])],
 		["a repeated header", joinRows([HEADERS, ZOE, HEADERS, SAM])],
 		[
 			"extra columns",

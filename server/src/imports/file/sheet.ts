@@ -19,6 +19,7 @@ export interface Sheet {
 	rows: SheetRow[];
 }
 
+/** False for blank cells, and for a rule such as "-----". */
 export function hasContent(cells: string[]): boolean {
-	return cells.some((cell) => cell.trim() !== "");
+	return cells.some((cell) => /[\p{Letter}\p{Number}]/u.test(cell));
 }
