@@ -44,8 +44,26 @@ export const errors = {
 	name_taken: "This name is already in use.",
 
 	// Invitations and imports
+	invitation_unavailable: "This invitation has expired or was cancelled.",
+	import_changed: "Your people changed since this preview. Check it again.",
+	import_too_many_rows: "This file has more than 20,000 rows. Split it into smaller files.",
+	import_workbook_too_large:
+		"This workbook is too large to open. Save the roster’s sheet as “CSV UTF-8”, then choose that file.",
+	import_not_utf8:
+		"This file isn’t saved as UTF-8, so accents would be garbled. Save it as “CSV UTF-8” or as an Excel workbook (.xlsx).",
+	import_unreadable:
+		"This workbook is damaged or in another format. Save it as an Excel workbook (.xlsx) or as “CSV UTF-8”.",
+	import_unclosed_quote: "A quotation mark is never closed. Remove it, or add the closing one.",
+	import_no_rows: "This file lists nobody. Add one row for each person, under the headings.",
+	import_missing_columns: "Some columns are missing. Add them, or start from the template.",
+	import_duplicate_column: "A column appears twice. Remove or rename one of them.",
+	import_date_order_required: "Say whether the day or the month comes first.",
+	import_has_errors: "Some rows need correcting.",
 
 	fields: {
+		already_member: "This person is already a member.",
+		already_applied: "This person is already waiting in Approvals.",
+		already_invited: "This person already has an invitation. Resend it from Invitations.",
 		expiry_in_past: "Choose today or a later date.",
 		expiry_too_far: "Choose a date within 10 years.",
 		choice_unavailable: "This is archived. Choose another.",

@@ -46,8 +46,28 @@ export const errors: typeof english = {
 	name_taken: "Ce nom est déjà utilisé.",
 
 	// Invitations and imports
+	invitation_unavailable: "Cette invitation a expiré ou a été annulée.",
+	import_changed: "Vos effectifs ont changé depuis cet aperçu. Vérifiez-le à nouveau.",
+	import_too_many_rows: "Ce fichier dépasse 20 000 lignes. Divisez-le en plusieurs fichiers.",
+	import_workbook_too_large:
+		"Ce classeur est trop volumineux. Enregistrez la feuille du personnel en « CSV UTF-8 », puis choisissez ce fichier.",
+	import_not_utf8:
+		"Ce fichier n’est pas en UTF-8 : les accents seraient illisibles. Enregistrez-le en « CSV UTF-8 » ou en classeur Excel (.xlsx).",
+	import_unreadable:
+		"Ce classeur est endommagé ou dans un autre format. Enregistrez-le en classeur Excel (.xlsx) ou en « CSV UTF-8 ».",
+	import_unclosed_quote:
+		"Un guillemet n’est jamais refermé. Supprimez-le ou ajoutez le guillemet fermant.",
+	import_no_rows:
+		"Ce fichier ne contient personne. Ajoutez une ligne par personne sous les en-têtes.",
+	import_missing_columns: "Il manque des colonnes. Ajoutez-les ou partez du modèle.",
+	import_duplicate_column: "Une colonne figure deux fois. Supprimez ou renommez l’une des deux.",
+	import_date_order_required: "Indiquez si le jour ou le mois vient en premier.",
+	import_has_errors: "Certaines lignes sont à corriger.",
 
 	fields: {
+		already_member: "Cette personne est déjà membre.",
+		already_applied: "Cette personne a déjà une demande en attente.",
+		already_invited: "Cette personne est déjà invitée. Renvoyez l’invitation depuis Invitations.",
 		expiry_in_past: "Choisissez aujourd’hui ou une date ultérieure.",
 		expiry_too_far: "Choisissez une date dans les 10 ans.",
 		choice_unavailable: "Ce choix est archivé. Faites-en un autre.",
