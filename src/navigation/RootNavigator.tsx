@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ComponentType, type ReactElement, use } from "react";
 import { SheetProvider } from "@/components/ui";
 import { PersonHistoryScreen } from "@/features/audit/PersonHistoryScreen";
+import { SignInCodeScreen } from "@/features/auth/SignInCodeScreen";
 import { SignInScreen } from "@/features/auth/SignInScreen";
 import { CardDetailsScreen } from "@/features/card/CardDetailsScreen";
 import { DeletionRequestsScreen } from "@/features/deletion/DeletionRequestsScreen";
@@ -15,6 +16,9 @@ import { PendingScreen } from "@/features/membership/PendingScreen";
 import { OrganisationScreen } from "@/features/organisation/OrganisationScreen";
 import { SitesAndRolesScreen } from "@/features/organisation/SitesAndRolesScreen";
 import { PersonScreen } from "@/features/people/PersonScreen";
+import { DevicesScreen } from "@/features/settings/DevicesScreen";
+import { PasswordScreen } from "@/features/settings/PasswordScreen";
+import { PrivacyScreen } from "@/features/settings/PrivacyScreen";
 import { SettingsScreen } from "@/features/settings/SettingsScreen";
 import { AccountContext } from "@/stores/AccountContext";
 import type { Membership } from "@/stores/session";
@@ -47,12 +51,16 @@ export function RootNavigator(): ReactElement {
 					{!activeAccount && (
 						<Stack.Group>
 							<Stack.Screen name="SignIn" component={SignInScreen} />
+							<Stack.Screen name="SignInCode" component={SignInCodeScreen} />
 						</Stack.Group>
 					)}
 					{activeAccount && (
 						<Stack.Group>
 							<Stack.Screen name="Home" component={getHomeScreen(membership)} />
 							<Stack.Screen name="AccountSettings" component={SettingsScreen} />
+							<Stack.Screen name="Password" component={PasswordScreen} />
+							<Stack.Screen name="Devices" component={DevicesScreen} />
+							<Stack.Screen name="Privacy" component={PrivacyScreen} />
 							<Stack.Screen name="JoinOrganisation" component={ActivateScreen} />
 							<Stack.Screen name="RequestDeletion" component={RequestDeletionScreen} />
 						</Stack.Group>

@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { CodeDelivery } from "@/components/account/useCodeRequest";
 
 export type TabParamList = {
 	Card: undefined;
@@ -12,12 +13,16 @@ export type TabParamList = {
 export type RootStackParamList = {
 	// Signed out
 	SignIn: undefined;
+	SignInCode: { delivery: CodeDelivery };
 
 	// Signed in
 	Home: NavigatorScreenParams<TabParamList> | undefined;
 	/** Settings for a user who has no tabs. */
 	AccountSettings: undefined;
-	JoinOrganisation: undefined;
+	JoinOrganisation: { isReapplying: boolean } | undefined;
+	Password: undefined;
+	Devices: undefined;
+	Privacy: undefined;
 
 	RequestDeletion: undefined;
 

@@ -1,1 +1,26 @@
-export const auth = {};
+export const auth = {
+	signIn: {
+		title: "Sign in to Crewmark",
+		tagline: "Your work ID, always up to date.",
+		password: "Password",
+		submit: "Sign in",
+		requestCode: "E-mail me a code",
+		codeHint: "New here, or forgot your password?\nSign in with a code.",
+		wrongCredentials: "Wrong e-mail or password. Try again, or sign in with a code.",
+	},
+	code: {
+		title: "Check your e-mail",
+		message: "Enter the 6-digit code we sent to {{email}}.",
+		label: "Code",
+		hint: "It works for 10 minutes. Can’t see it? Check your spam folder.",
+		wrong: "That code is wrong or has expired. Use the one in the latest e-mail.",
+		resend: "Send a new code",
+		resendIn: "Send a new code in {{time}}",
+		resent: "New code sent.",
+		rateLimited: "We can’t send another code yet. Use the latest one you received, or wait.",
+	},
+	lockout: {
+		title: "Locked after too many attempts",
+		message: "You can try again in {{time}}.",
+	},
+};

@@ -7,10 +7,18 @@ export const membership = {
 		join: "Join another organisation",
 	},
 	activate: {
-		title: "Activate your card",
-		message: "Enter the invite code from your employer. An administrator then approves you.",
-		joinMessage: "You keep the cards you already have, and can switch between them.",
-		reapplyMessage: "Enter the invite code again to send a new request.",
+		first: {
+			title: "Activate your card",
+			message: "Enter the invite code from your employer. An administrator then approves you.",
+		},
+		join: {
+			title: "Join another organisation",
+			message: "You keep the cards you already have, and can switch between them.",
+		},
+		reapply: {
+			title: "Apply again",
+			message: "Enter the invite code again to send a new request.",
+		},
 		inviteCode: "Invite code",
 		inviteCodeHint: "8 letters and digits",
 		fullNameHint: "As it should appear on your card",
@@ -32,7 +40,7 @@ export const membership = {
 			"You’re no longer a member of {{organisationName}}. If that’s a mistake, ask an administrator or apply again.",
 	},
 	checkAgain: "Check again",
-	noDecision: "No decision yet.",
+	noDecision: "No decision yet at {{time}}.",
 	applyAgain: "Apply again",
 	photo: {
 		title: "Photo for your card",

@@ -14,11 +14,19 @@ export const membership: typeof english = {
 		join: "Rejoindre une autre organisation",
 	},
 	activate: {
-		title: "Activez votre carte",
-		message:
-			"Saisissez le code d’invitation de votre employeur. Un administrateur approuvera ensuite votre demande.",
-		joinMessage: "Vous gardez vos cartes actuelles et pouvez passer de l’une à l’autre.",
-		reapplyMessage: "Saisissez à nouveau le code d’invitation pour envoyer une nouvelle demande.",
+		first: {
+			title: "Activez votre carte",
+			message:
+				"Saisissez le code d’invitation de votre employeur. Un administrateur approuvera ensuite votre demande.",
+		},
+		join: {
+			title: "Rejoindre une autre organisation",
+			message: "Vous gardez vos cartes actuelles et pouvez passer de l’une à l’autre.",
+		},
+		reapply: {
+			title: "Refaire une demande",
+			message: "Saisissez à nouveau le code d’invitation pour envoyer une nouvelle demande.",
+		},
 		inviteCode: "Code d’invitation",
 		inviteCodeHint: "8 lettres et chiffres",
 		fullNameHint: "Tel qu’il doit figurer sur votre carte",
@@ -40,7 +48,7 @@ export const membership: typeof english = {
 			"Vous n’êtes plus membre de {{organisationName}}. En cas d’erreur, contactez un administrateur ou refaites une demande.",
 	},
 	checkAgain: "Actualiser",
-	noDecision: "Pas encore de réponse.",
+	noDecision: "Pas encore de réponse à {{time}}.",
 	applyAgain: "Refaire une demande",
 	photo: {
 		title: "Photo de votre carte",
