@@ -13,7 +13,7 @@ export function createApp(dependencies: Dependencies): Express {
 	app.disable("x-powered-by");
 	app.set("trust proxy", dependencies.config.trustedProxyCount);
 
-	app.use(createRequestLogger(dependencies.logger));
+	app.use(createRequestLogger(dependencies));
 	// The API serves no HTML, so helmet's other headers would have no effect.
 	app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions());
 	app.use((_request, response, next) => {

@@ -8,6 +8,10 @@ export interface Config {
 	databasePoolSize: number;
 	host: string;
 	port: number;
+	metricsHost: string;
+	/** Null turns the metrics listener off. */
+	metricsPort: number | null;
+	routeConcurrencyLimit: number;
 	/** The number of reverse proxies in front of the server whose X-Forwarded-For is trusted. */
 	trustedProxyCount: number;
 	authSecret: string;
@@ -27,12 +31,16 @@ const signingKeysSchema = z.string().transform((text, context) => {
 });
 
 const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/ });
+const portSchema = z.coerce.number().int().min(0).max(65_535);
 
 const variablesSchema = z.object({
 	DATABASE_URL: databaseUrlSchema,
 	DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
 	HOST: z.string().default("127.0.0.1"),
-	PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+	PORT: portSchema.default(4000),
+	METRICS_HOST: z.string().default("127.0.0.1"),
+	METRICS_PORT: portSchema.optional(),
+	ROUTE_CONCURRENCY_LIMIT: z.coerce.number().int().min(1).default(256),
 	TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
 	AUTH_SECRET: z.string().min(32),
 	QR_SIGNING_KEYS: signingKeysSchema,
@@ -45,7 +53,9 @@ function parseVariables<Schema extends z.ZodType>(
 	schema: Schema,
 	variables: Variables,
 ): z.output<Schema> {
-	const result = schema.safeParse(variables, {
+	// An empty HOST would otherwise listen on every interface, and an empty PORT on a random one.
+	const setVariables = Object.entries(variables).filter(([, value]) => value !== "");
+	const result = schema.safeParse(Object.fromEntries(setVariables), {
 		error: (issue) => (issue.input === undefined ? "is not set" : undefined),
 	});
 	if (result.success) return result.data;
@@ -61,6 +71,9 @@ export function readConfig(variables: Variables): Config {
 		databasePoolSize: values.DATABASE_POOL_SIZE,
 		host: values.HOST,
 		port: values.PORT,
+		metricsHost: values.METRICS_HOST,
+		metricsPort: values.METRICS_PORT ?? null,
+		routeConcurrencyLimit: values.ROUTE_CONCURRENCY_LIMIT,
 		trustedProxyCount: values.TRUSTED_PROXY_COUNT,
 		authSecret: values.AUTH_SECRET,
 		signingKeys: values.QR_SIGNING_KEYS,

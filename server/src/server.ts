@@ -1,15 +1,20 @@
-import { once } from "node:events";
-import { createServer, type RequestListener } from "node:http";
-import type { AddressInfo } from "node:net";
+import type { RequestListener } from "node:http";
+import { assertMigrated } from "./database/migrate.ts";
 import { assertRowSecurityActive } from "./database/pools.ts";
 import { closeDependencies, type Dependencies } from "./dependencies.ts";
 import { startEventServer } from "./events/event-server.ts";
+import { createHttpServer, drainHttpServer, listen } from "./http/http-server.ts";
 import { jobs as allJobs } from "./jobs/jobs.ts";
 import { type Job, startJobs } from "./jobs/runner.ts";
+import { startMetricsServer } from "./metrics/metrics-server.ts";
+
+/** The app's request timeout: no phone waits for a response after it. */
+const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 export interface RunningServer {
 	port: number;
-	getSocketCount(): number;
+	/** Null unless METRICS_PORT is set. */
+	metricsPort: number | null;
 	/** Finishes the requests and jobs in progress, then closes the dependencies. */
 	stop(): Promise<void>;
 }
@@ -19,29 +24,38 @@ export async function startServer(
 	app: RequestListener,
 	jobs: Job[] = allJobs,
 ): Promise<RunningServer> {
-	const { config, logger, requestPool } = dependencies;
+	const { config, logger, ownerPool, requestPool } = dependencies;
+	await assertMigrated(ownerPool);
 	await assertRowSecurityActive(requestPool);
 
-	const httpServer = createServer(app);
+	const httpServer = createHttpServer(app);
 	const eventServer = await startEventServer(httpServer, dependencies);
-	httpServer.listen(config.port, config.host);
-	await once(httpServer, "listening");
-	const { port } = httpServer.address() as AddressInfo;
+	const metricsServer = await startMetricsServer(dependencies, eventServer.getSocketCount);
+	const port = await listen(httpServer, config.port, config.host);
 	const stopJobs = startJobs(dependencies, jobs);
 	logger.info({ host: config.host, port }, "server listening");
 
 	async function stop(): Promise<void> {
-		httpServer.close();
-		await Promise.all([once(httpServer, "close"), eventServer.stop(), stopJobs()]);
+		logger.info("server stopping");
+		await Promise.all([drainHttpServer(httpServer), eventServer.stop(), stopJobs()]);
+		metricsServer?.stop();
 		await closeDependencies(dependencies);
 	}
-	return { port, getSocketCount: eventServer.getSocketCount, stop };
+	return { port, metricsPort: metricsServer?.port ?? null, stop };
 }
 
+/** Exits with 0 once the server has stopped, or with 1 after SHUTDOWN_TIMEOUT_MS. */
 export function stopOnSignal(server: RunningServer): void {
 	// The listeners stay, so that a repeated signal does not end the process before it has drained.
 	const firstSignal = new Promise((resolve) =>
 		process.on("SIGINT", resolve).on("SIGTERM", resolve),
 	);
-	void firstSignal.then(server.stop).then(() => process.exit(0));
+	void firstSignal.then(async () => {
+		setTimeout(() => {
+			console.error(`Requests or jobs were still in progress after ${SHUTDOWN_TIMEOUT_MS} ms`);
+			process.exit(1);
+		}, SHUTDOWN_TIMEOUT_MS);
+		await server.stop();
+		process.exit(0);
+	});
 }

@@ -33,8 +33,8 @@ function createTestClock() {
 /** Starts a server without jobs on a free port. */
 export async function startInstance(environment: Environment) {
 	const dependencies = createDependencies(environment);
-	const { port, stop } = await startServer(dependencies, createApp(dependencies), []);
-	return { dependencies, url: `http://127.0.0.1:${port}`, stop };
+	const { port, metricsPort, stop } = await startServer(dependencies, createApp(dependencies), []);
+	return { dependencies, url: `http://127.0.0.1:${port}`, metricsPort, stop };
 }
 
 export function createClient(url: string, accessToken?: string) {

@@ -1,9 +1,8 @@
 import { randomBytes } from "node:crypto";
 import { Command, InvalidArgumentError } from "commander";
-import pg from "pg";
 import { z } from "zod";
 import { readDatabaseUrl } from "../config.ts";
-import { isDatabaseUnavailable } from "../database/availability.ts";
+import { explainSetupError } from "../database/availability.ts";
 import { migrateDatabase } from "../database/migrate.ts";
 import { createPool } from "../database/pools.ts";
 import { runInTransaction, type TransactionBody } from "../database/transaction.ts";
@@ -17,7 +16,6 @@ import {
 	type NewOrganisation,
 } from "./organisations.ts";
 
-const UNDEFINED_TABLE_SQLSTATE = "42P01";
 const SIGN_IN_HINT = 'can now sign in to the app with "E-mail me a code".';
 
 function createArgumentParser<Value>(schema: z.ZodType<Value>): (text: string) => Value {
@@ -50,13 +48,7 @@ export function createProgram(
 	async function runTransaction<Result>(body: TransactionBody<Result>): Promise<Result> {
 		const pool = createPool({ connectionString: readDatabaseUrl(variables) }, () => {});
 		try {
-			return await runInTransaction(pool, body);
-		} catch (error) {
-			if (isDatabaseUnavailable(error)) throw new Error("Cannot reach PostgreSQL at DATABASE_URL");
-			if (error instanceof pg.DatabaseError && error.code === UNDEFINED_TABLE_SQLSTATE) {
-				throw new Error("The database at DATABASE_URL has no schema: run `npm run migrate` first");
-			}
-			throw error;
+			return await runInTransaction(pool, body).catch(explainSetupError);
 		} finally {
 			await pool.end();
 		}

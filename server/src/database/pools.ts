@@ -4,12 +4,30 @@ import type { Config } from "../config.ts";
 
 const CONNECTION_TIMEOUT_MS = 3000;
 const OWNER_POOL_SIZE = 5;
+const JOB_POOL_SIZE = 2;
+
+// PostgreSQL enforces the first two. The second frees the locks of an instance that has stopped
+// responding. pg enforces query_timeout, for a database that has.
+const REQUEST_TIMEOUTS: pg.PoolConfig = {
+	statement_timeout: 8000,
+	idle_in_transaction_session_timeout: 30_000,
+	query_timeout: 9000,
+};
+// A delivery batch is idle in its transaction while it sends mail.
+const JOB_TIMEOUTS: pg.PoolConfig = {
+	statement_timeout: 120_000,
+	idle_in_transaction_session_timeout: 600_000,
+	query_timeout: 125_000,
+	connectionTimeoutMillis: 120_000,
+};
 
 export interface Pools {
 	/** Subject to row-level security. */
 	requestPool: pg.Pool;
-	/** Bypasses row-level security: for sign-in and jobs only. */
+	/** Bypasses row-level security: for sign-in only. */
 	ownerPool: pg.Pool;
+	/** Bypasses row-level security. Separate, so that a long job never delays a sign-in. */
+	jobPool: pg.Pool;
 }
 
 /** Returns `date` as YYYY-MM-DD (pg's default is local midnight) and `timestamptz` as ISO 8601. */
@@ -38,9 +56,14 @@ export function createPools(config: Config, logger: Logger): Pools {
 	const logError = (error: Error): void => logger.warn({ err: error }, "database connection lost");
 	const connectionString = config.databaseUrl;
 	return {
-		ownerPool: createPool({ connectionString, max: OWNER_POOL_SIZE }, logError),
+		ownerPool: createPool(
+			{ ...REQUEST_TIMEOUTS, connectionString, max: OWNER_POOL_SIZE },
+			logError,
+		),
+		jobPool: createPool({ ...JOB_TIMEOUTS, connectionString, max: JOB_POOL_SIZE }, logError),
 		requestPool: createPool(
 			{
+				...REQUEST_TIMEOUTS,
 				connectionString,
 				max: config.databasePoolSize,
 				// Not the pool's `options`: a DATABASE_URL with ?options= would override them.
@@ -52,12 +75,9 @@ export function createPools(config: Config, logger: Logger): Pools {
 }
 
 export async function assertRowSecurityActive(requestPool: pg.Pool): Promise<void> {
-	const { rows } = await requestPool.query<{ isActive: boolean | null }>(
-		`select row_security_active(to_regclass('memberships')) as "isActive"`,
+	const { rows } = await requestPool.query<{ isActive: boolean }>(
+		`select row_security_active('memberships') as "isActive"`,
 	);
-	if (rows[0]?.isActive === null) {
-		throw new Error("The database at DATABASE_URL has no schema: run `npm run migrate` first");
-	}
 	if (!rows[0]?.isActive) {
 		throw new Error("Row-level security is not active for the role crewmark_request");
 	}

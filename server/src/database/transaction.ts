@@ -1,10 +1,19 @@
 import type pg from "pg";
 import sql from "sql-template-tag";
 import type { Dependencies } from "../dependencies.ts";
+import { isDatabaseUnavailable } from "./availability.ts";
 import { executeStatement } from "./query.ts";
 
 export type Transaction = pg.ClientBase;
 export type TransactionBody<Result> = (transaction: Transaction) => Promise<Result>;
+
+/** Resolves to false if the connection could not roll back. */
+function rollBack(client: pg.PoolClient): Promise<boolean> {
+	return client.query("rollback").then(
+		() => true,
+		() => false,
+	);
+}
 
 /** Commits if `body` resolves and rolls back if it throws. */
 export async function runInTransaction<Result>(
@@ -19,11 +28,9 @@ export async function runInTransaction<Result>(
 		client.release();
 		return result;
 	} catch (error) {
-		// Releasing with an error discards a connection that could not roll back.
-		await client.query("rollback").then(
-			() => client.release(),
-			(rollbackError: Error) => client.release(rollbackError),
-		);
+		// A rollback would wait for a second timeout. Discarding the connection rolls back too.
+		const isReusable = !isDatabaseUnavailable(error) && (await rollBack(client));
+		client.release(!isReusable);
 		throw error;
 	}
 }

@@ -2,6 +2,7 @@ import { promisify } from "node:util";
 import express, { type Express, type Request, type Response } from "express";
 import { z } from "zod";
 import type { Dependencies } from "../dependencies.ts";
+import { createConcurrencyLimit } from "./concurrency-limit.ts";
 import { isRawBody } from "./input.ts";
 import type { Route } from "./route.ts";
 
@@ -21,10 +22,25 @@ function createBodyReader({ body, maxJsonBytes = DEFAULT_MAX_JSON_BYTES }: Route
 export function mountRoute(app: Express, route: Route, dependencies: Dependencies): void {
 	const readBody = createBodyReader(route);
 	const { method, path, status = 200, response: responseSchema } = route;
+	// Each route has a limit of its own, so that a burst of sign-ins or exports sheds no scan.
+	const limit = createConcurrencyLimit(dependencies.config.routeConcurrencyLimit);
+
+	async function handleWithinLimit(request: Request, response: Response): Promise<unknown> {
+		limit.acquire(request);
+		try {
+			return await route.handle({ request, response, dependencies }, async () => {
+				// Not counted meanwhile: clients that send their bodies slowly would use up the limit.
+				limit.release(request);
+				await readBody(request, response);
+				limit.acquire(request);
+			});
+		} finally {
+			limit.release(request);
+		}
+	}
 
 	app[method](path, async (request, response) => {
-		const exchange = { request, response, dependencies };
-		const result = await route.handle(exchange, () => readBody(request, response));
+		const result = await handleWithinLimit(request, response);
 		if (responseSchema instanceof z.ZodType) {
 			// Parsing drops any field that the contract does not list.
 			response.status(status).json(responseSchema.parse(result));

@@ -18,9 +18,10 @@ export async function runJob(
 	job: Job,
 	signal?: AbortSignal,
 ): Promise<void> {
+	const { jobPool, clock } = dependencies;
 	let hasMoreWork = true;
 	while (hasMoreWork && !signal?.aborted) {
-		hasMoreWork = await runOwnerTransaction(dependencies, async (transaction) => {
+		hasMoreWork = await runOwnerTransaction({ ownerPool: jobPool, clock }, async (transaction) => {
 			const { isLocked } = await queryRow<{ isLocked: boolean }>(
 				transaction,
 				sql`select pg_try_advisory_xact_lock(hashtextextended(${job.name}, 0)) as is_locked`,

@@ -23,7 +23,7 @@ const VERIFY_CARD = `
 
 /** Checks the token here and the card in one database call, which also authorises and logs. */
 export async function verifyScan(
-	{ requestPool, clock, config }: Dependencies,
+	{ requestPool, clock, config, metrics }: Dependencies,
 	{ userId, sessionId, organisationId }: AccessClaims,
 	{ scanId, token, siteId }: VerifyRequest,
 ): Promise<Verification> {
@@ -54,5 +54,6 @@ export async function verifyScan(
 
 	const { outcome } = row;
 	if ("error" in outcome) throw new ApiError(outcome.error, ERROR_DETAILS[outcome.error]);
+	metrics.scanCount.inc({ result: outcome.reason ?? "valid" });
 	return { result: outcome.reason ? "invalid" : "valid", checkedAt, ...outcome };
 }
