@@ -39,3 +39,8 @@ export async function readQrCode(page: Page): Promise<string> {
 	}).toPass({ timeout: 20_000 });
 	return text;
 }
+
+export async function openSettingsPage(page: Page, title: string, tabName = "Settings") {
+	await openTab(page, tabName);
+	await pressButton(page, new RegExp(`^${title}`));
+}

@@ -14,6 +14,7 @@ import { InvitePersonScreen } from "@/features/invitations/InvitePersonScreen";
 import { ActivateScreen } from "@/features/membership/ActivateScreen";
 import { PendingScreen } from "@/features/membership/PendingScreen";
 import { OrganisationScreen } from "@/features/organisation/OrganisationScreen";
+import { SiteScreen } from "@/features/organisation/SiteScreen";
 import { SitesAndRolesScreen } from "@/features/organisation/SitesAndRolesScreen";
 import { PersonScreen } from "@/features/people/PersonScreen";
 import { DevicesScreen } from "@/features/settings/DevicesScreen";
@@ -72,6 +73,7 @@ export function RootNavigator(): ReactElement {
 							<Stack.Screen name="PersonHistory" component={PersonHistoryScreen} />
 							<Stack.Screen name="Organisation" component={OrganisationScreen} />
 							<Stack.Screen name="SitesAndRoles" component={SitesAndRolesScreen} />
+							<Stack.Screen name="Site" component={SiteScreen} />
 							<Stack.Screen name="DeletionRequests" component={DeletionRequestsScreen} />
 							<Stack.Screen name="InvitePerson" component={InvitePersonScreen} />
 							<Stack.Screen name="Invitations" component={InvitationsScreen} />

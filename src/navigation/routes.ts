@@ -36,6 +36,7 @@ export type RootStackParamList = {
 	PersonHistory: { membershipId: string; fullName: string };
 	Organisation: undefined;
 	SitesAndRoles: undefined;
+	Site: { siteId: string };
 	DeletionRequests: undefined;
 
 	// Admin: roster

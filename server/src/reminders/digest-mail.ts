@@ -28,7 +28,7 @@ export function createDigestMail(
 			subject: `Expirations à venir chez ${organisationName}`,
 			paragraphs: [
 				`Ces cartes et habilitations de ${organisationName} expirent dans les 30 prochains jours :`,
-				"Pour voir les personnes concernées et renouveler leurs cartes, ouvrez l’onglet Personnes de Crewmark.",
+				"Pour voir les personnes concernées et renouveler leurs cartes, ouvrez l’onglet Équipe de Crewmark.",
 			],
 			listItems: lines.map(
 				({ accreditationName, expiringCount, withinWeekCount }) =>

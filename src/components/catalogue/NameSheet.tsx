@@ -1,9 +1,8 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { getErrorMessage } from "@/api/errorMessage";
+import { getFieldErrorMessages } from "@/api/errorMessage";
 import { zNameInput } from "@/api/generated/zod.gen";
-import { hasErrorCode } from "@/api/problem";
 import {
 	getValidationOptions,
 	Sheet,
@@ -14,50 +13,84 @@ import {
 
 const nameFormSchema = z.object({ name: z.string().trim().pipe(zNameInput.shape.name) });
 
-/** A rejection with name_taken appears under the field. The caller closes the sheet. */
-type SubmitName = (name: string) => Promise<unknown>;
+type NameFormProps = {
+	/** A rejection's field error appears under the field. The caller closes the sheet. */
+	onSubmit(name: string): Promise<unknown>;
+	/** Makes it a rename. */
+	initialName?: string;
+	label?: string;
+	/** Rendered under the button, for the text typed so far. */
+	renderFooter?(name: string): ReactNode;
+};
 
-type NameSheetProps = { isOpen: boolean; title: string; onSubmit: SubmitName; onClose(): void };
+type NameSheetProps = NameFormProps & {
+	isOpen: boolean;
+	title: string;
+	message?: string;
+	onClose(): void;
+};
 
-/** Asks for the name of a new site or role. */
-export function NameSheet({ onSubmit, ...sheetProps }: NameSheetProps): ReactElement {
+/** Asks for the name of a site, a role or a requirement. */
+export function NameSheet({
+	isOpen,
+	title,
+	message,
+	onClose,
+	...formProps
+}: NameSheetProps): ReactElement {
 	const [hasChanges, setHasChanges] = useState(false);
-	if (!sheetProps.isOpen && hasChanges) setHasChanges(false);
+	if (!isOpen && hasChanges) setHasChanges(false);
 	return (
-		<Sheet {...sheetProps} hasChanges={hasChanges}>
-			<NameForm onSubmit={onSubmit} onChange={(name) => setHasChanges(name.trim() !== "")} />
+		<Sheet
+			isOpen={isOpen}
+			title={title}
+			message={message}
+			onClose={onClose}
+			hasChanges={hasChanges}
+		>
+			<NameForm {...formProps} onHasChangesChange={setHasChanges} />
 		</Sheet>
 	);
 }
 
-type NameFormProps = { onSubmit: SubmitName; onChange(name: string): void };
-
-function NameForm({ onSubmit, onChange }: NameFormProps): ReactElement {
+function NameForm({
+	onSubmit,
+	initialName = "",
+	label,
+	renderFooter,
+	onHasChangesChange,
+}: NameFormProps & { onHasChangesChange(hasChanges: boolean): void }): ReactElement {
 	const { t } = useTranslation();
 	const form = useAppForm({
 		...getValidationOptions(nameFormSchema),
-		defaultValues: { name: "" },
+		defaultValues: { name: initialName },
 		onSubmit: ({ value, formApi }) =>
-			onSubmit(value.name.trim()).catch((error: unknown) => {
-				if (hasErrorCode(error, "name_taken")) {
-					setServerErrors(formApi, { name: getErrorMessage(error) });
-				}
-			}),
+			onSubmit(value.name.trim()).catch((error: unknown) =>
+				setServerErrors(formApi, getFieldErrorMessages(error)),
+			),
 	});
 
 	return (
 		<form.AppForm>
-			<form.AppField name="name" listeners={{ onChange: ({ value }) => onChange(value) }}>
+			<form.AppField
+				name="name"
+				listeners={{ onChange: ({ value }) => onHasChangesChange(value.trim() !== initialName) }}
+			>
 				{(field) => (
 					<field.TextField
-						autoFocus
-						label={t("people.cardFields.name")}
+						autoFocus={initialName === ""}
+						label={label ?? t("people.cardFields.name")}
 						enterKeyHint="done"
 						onSubmitEditing={() => submitForm(form)}
 					/>
 				)}
 			</form.AppField>
-			<form.SubmitButton label={t("common.add")} />
+			<form.SubmitButton label={t(initialName ? "common.save" : "common.add")} />
+			{renderFooter && (
+				<form.Subscribe selector={(state) => state.values.name}>
+					{(name) => renderFooter(name)}
+				</form.Subscribe>
+			)}
 		</form.AppForm>
 	);
 }

@@ -12,6 +12,7 @@ export { dismissToast, showToast } from "./feedback/toastStore";
 export { CodeInput, type CodeInputHandle } from "./fields/CodeInput";
 export { DateField } from "./fields/DateField";
 export { Chip, FilterChips } from "./fields/FilterChips";
+export { PickerField } from "./fields/PickerField";
 export { SearchField } from "./fields/SearchField";
 export { SegmentedControl } from "./fields/SegmentedControl";
 export { SelectField } from "./fields/SelectField";

@@ -1,1 +1,71 @@
-export const organisation = {};
+export const organisation = {
+	title: "Organisation",
+	saved: "Settings saved",
+	name: "Name",
+	nameHint: "Shown on every card.",
+	timeZone: "Time zone",
+	timeZoneHint: "A card is valid until midnight here on its expiry date.",
+	offlineHours: "Offline period (hours)",
+	offlineHoursHint_one:
+		"Cards and scanning keep working for {{count}} hour without a connection. An offline verifier can take that long to learn that a card was revoked.",
+	offlineHoursHint_other:
+		"Cards and scanning keep working for {{count}} hours without a connection. An offline verifier can take that long to learn that a card was revoked.",
+	reminders: "Expiry reminders",
+	remindersHint: "E-mails holders 30 and 7 days ahead, and administrators once a week.",
+	inviteCode: {
+		title: "Invite code",
+		hint: "People enter this code to ask to join. You still approve each request.",
+		shareText:
+			"Join {{name}} on Crewmark: sign in with your e-mail address, then enter the invite code {{code}}",
+		shareFailed: "Couldn’t open the share sheet. Try again.",
+		rotate: "Rotate",
+		rotateTitle: "Rotate the invite code?",
+		rotateMessage:
+			"{{code}} will stop working at once. Members, pending requests and e-mail invitations are not affected.",
+		rotateConfirm: "Rotate code",
+		rotated: "New invite code ready",
+	},
+	catalogue: {
+		title: "Sites and roles",
+		inUse: "In use",
+		archived: "Archived",
+		addedToast: "{{name}} added",
+		archivedToast: "{{name}} archived",
+		restoredToast: "{{name}} restored",
+	},
+	site: {
+		tab: "Sites",
+		archived: "Archived",
+		edit: "Rename site",
+		emptyTitle: "No sites yet",
+		emptyMessage: "Add the places where your people work. Every card names one.",
+		archive: "Archive site",
+		restore: "Restore site",
+		archiveHint: "An archived site stays on existing cards, and can’t be chosen for new ones.",
+	},
+	role: {
+		tab: "Roles",
+		edit: "Edit role",
+		emptyTitle: "No roles yet",
+		emptyMessage: "Add the job titles that your people hold. Every card names one.",
+		archive: "Archive role",
+		restore: "Restore role",
+		archiveHint: "An archived role stays on existing cards, and can’t be chosen for new ones.",
+	},
+	requirements: {
+		title: "Required accreditations",
+		none: "No requirements",
+		noneHint: "Every valid card is cleared for this site.",
+		summary: "Requires {{names}}",
+		hint: "A valid card without one of these scans as “not cleared” at this site.",
+		add: "Add a requirement",
+		addMessage: "Capitals, accents and spacing don’t matter when names are compared.",
+		name: "Accreditation",
+		suggestions: "Already in use",
+		remove: "Remove {{name}}",
+		removeTitle: "Stop requiring {{name}}?",
+		removeMessage:
+			"Scans at {{site}} will no longer check for it. People keep the accreditation on their cards.",
+		removeConfirm: "Remove requirement",
+	},
+};

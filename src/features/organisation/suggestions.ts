@@ -1,0 +1,24 @@
+const MAX_SUGGESTION_COUNT = 6;
+
+/** As the server compares names: without case, accents, spaces or hyphens. */
+function getNameKey(name: string): string {
+	return name
+		.normalize("NFD")
+		.replace(/[\u0300-\u036f\s-]/g, "")
+		.toLowerCase();
+}
+
+/** The names in use that contain `typedText`, except those in `excludedNames`. */
+export function listSuggestions(
+	names: string[],
+	typedText: string,
+	excludedNames: string[],
+): string[] {
+	const excludedKeys = excludedNames.map(getNameKey);
+	const typedKey = getNameKey(typedText);
+	return names
+		.filter(
+			(name) => getNameKey(name).includes(typedKey) && !excludedKeys.includes(getNameKey(name)),
+		)
+		.slice(0, MAX_SUGGESTION_COUNT);
+}
