@@ -83,8 +83,8 @@ begin
       'site', (select json_build_object('id', id, 'name', name) from sites where id = c.site_id),
       'accreditations', array(
         select json_build_object(
-          'name', a.name, 'expiresOn', a.expires_on, 'daysLeft', a.expires_on - today,
-          'state', get_expiry_state(a.expires_on, today))
+          'id', a.id, 'name', a.name, 'expiresOn', a.expires_on,
+          'daysLeft', a.expires_on - today, 'state', get_expiry_state(a.expires_on, today))
         from accreditations a where a.identity_id = c.id order by a.name_key)
     ) as details
   into card

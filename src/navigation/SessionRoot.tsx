@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 import { ErrorBoundary, ErrorState, Screen, ToastViewport } from "@/components/ui";
+import { ScanSynchroniser } from "@/features/scan/ScanSynchroniser";
 import type { ActiveAccount } from "@/stores/AccountContext";
 import { useStores } from "@/stores/StoresContext";
 import type { SessionState } from "@/stores/session";
@@ -38,6 +39,7 @@ export function SessionRoot(): ReactElement {
 	return (
 		<ErrorBoundary>
 			<AccountScope key={getScopeKey(activeAccount)} activeAccount={activeAccount}>
+				{activeAccount && <ScanSynchroniser />}
 				<RootNavigator />
 			</AccountScope>
 			<ToastViewport />

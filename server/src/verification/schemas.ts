@@ -47,7 +47,7 @@ const scannedCardSchema = cardSchema
 	.extend({
 		accreditations: z.array(
 			accreditationSchema
-				.pick({ name: true, expiresOn: true, state: true, daysLeft: true })
+				.pick({ id: true, name: true, expiresOn: true, state: true, daysLeft: true })
 				.meta({ id: "ScannedAccreditation" }),
 		),
 	})

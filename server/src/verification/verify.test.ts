@@ -35,7 +35,13 @@ describe("POST /verify", () => {
 				cardNumber: fixture.holder.cardNumber,
 				expiresOn: "2028-03-31",
 				accreditations: [
-					{ name: "First aid", expiresOn: "2027-03-22", state: "expiring", daysLeft: 12 },
+					{
+						id: expect.any(String),
+						name: "First aid",
+						expiresOn: "2027-03-22",
+						state: "expiring",
+						daysLeft: 12,
+					},
 				],
 			},
 		});

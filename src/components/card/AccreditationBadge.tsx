@@ -10,7 +10,13 @@ const TONES: Record<ExpiryState, Tone> = {
 	expired: "danger",
 };
 
-export function AccreditationBadge({ state }: { state: ExpiryState }): ReactElement {
+type AccreditationBadgeProps = {
+	state: ExpiryState;
+	/** Replaces the state's name, such as "12 days left". */
+	label?: string;
+};
+
+export function AccreditationBadge({ state, label }: AccreditationBadgeProps): ReactElement {
 	const { t } = useTranslation();
-	return <Badge label={t(`common.accreditationState.${state}`)} tone={TONES[state]} />;
+	return <Badge label={label ?? t(`common.accreditationState.${state}`)} tone={TONES[state]} />;
 }

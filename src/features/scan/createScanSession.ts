@@ -1,0 +1,75 @@
+import { createStore, type StoreApi } from "zustand";
+import type { NamedReference } from "@/api/generated/types.gen";
+import { decodeQrToken } from "@/domain/qrToken";
+import type { Services } from "@/services/Services";
+import type { CheckScan, Scan, ScanResult } from "./scan";
+
+/** Longer than any Crewmark token, so text that is cut to this length is still `unknown`. */
+const MAX_TOKEN_LENGTH = 512;
+/** Time to move a code out of view after its result is dismissed. */
+const REPEAT_DELAY_MS = 1500;
+
+type ScanSessionDependencies = Pick<Services, "clock" | "random"> & { checkScan: CheckScan };
+
+type ScanSessionState = {
+	scan: Scan | null;
+	/** Refusals that arrived after their scan had left the screen, oldest first. */
+	lateRefusals: Scan[];
+	/** Takes every read of the camera, which reports one code many times a second. */
+	readCode(text: string, site: NamedReference | null): void;
+	dismissScan(): void;
+	dismissLateRefusal(): void;
+};
+
+function isRefusal(result: ScanResult | null): boolean {
+	return result?.verdict === "invalid" || result?.verdict === "notCleared";
+}
+
+export type ScanSession = StoreApi<ScanSessionState>;
+
+/** Decides which reads become scans, and which scan is on screen. */
+export function createScanSession({
+	clock,
+	random,
+	checkScan,
+}: ScanSessionDependencies): ScanSession {
+	let lastRead = { token: null as string | null, atMs: 0 };
+
+	return createStore<ScanSessionState>((set, get) => {
+		function startScan(scan: Scan): void {
+			set({ scan });
+			let previousResult: ScanResult | null = null;
+			void checkScan(scan, (result) => {
+				if (get().scan?.scanId === scan.scanId) {
+					set({ scan: { ...scan, result } });
+				} else if (isRefusal(result) && !isRefusal(previousResult) && scan.payload) {
+					set({ lateRefusals: [...get().lateRefusals, { ...scan, result }] });
+				}
+				previousResult = result;
+			});
+		}
+
+		return {
+			scan: null,
+			lateRefusals: [],
+			readCode(text, site) {
+				const { scan, lateRefusals } = get();
+				const token = text.slice(0, MAX_TOKEN_LENGTH);
+				const nowMs = clock.getMonotonicTimeMs();
+				const isRepeat = token === lastRead.token;
+				if (scan && isRepeat) lastRead.atMs = nowMs;
+				if (isRepeat && nowMs - lastRead.atMs < REPEAT_DELAY_MS) return;
+				// Only a Valid gives way to the next card without a tap.
+				if (lateRefusals.length > 0 || (scan && scan.result?.verdict !== "valid")) return;
+
+				lastRead = { token, atMs: nowMs };
+				const payload = decodeQrToken(token)?.payload ?? null;
+				// The code rotates while its holder is still in front of the camera.
+				if (payload && payload.cardId === scan?.payload?.cardId) return;
+				startScan({ scanId: random.createUuid(), token, payload, site, result: null });
+			},
+			dismissScan: () => set({ scan: null }),
+			dismissLateRefusal: () => set({ lateRefusals: get().lateRefusals.slice(1) }),
+		};
+	});
+}
