@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 import { ErrorBoundary, ErrorState, Screen, ToastViewport } from "@/components/ui";
+import { CardProvider } from "@/features/card/CardProvider";
+import { LockGate } from "@/features/lock/LockGate";
 import { ScanSynchroniser } from "@/features/scan/ScanSynchroniser";
 import type { ActiveAccount } from "@/stores/AccountContext";
 import { useStores } from "@/stores/StoresContext";
@@ -38,11 +40,15 @@ export function SessionRoot(): ReactElement {
 	const activeAccount = getActiveAccount(state);
 	return (
 		<ErrorBoundary>
-			<AccountScope key={getScopeKey(activeAccount)} activeAccount={activeAccount}>
-				{activeAccount && <ScanSynchroniser />}
-				<RootNavigator />
-			</AccountScope>
-			<ToastViewport />
+			<LockGate>
+				<AccountScope key={getScopeKey(activeAccount)} activeAccount={activeAccount}>
+					{activeAccount && <ScanSynchroniser />}
+					<CardProvider>
+						<RootNavigator />
+					</CardProvider>
+				</AccountScope>
+				<ToastViewport />
+			</LockGate>
 		</ErrorBoundary>
 	);
 }

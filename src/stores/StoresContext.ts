@@ -18,3 +18,7 @@ export function usePreference<Key extends keyof Preferences>(key: Key): Preferen
 export function useIsServerReachable(): boolean {
 	return useStore(useStores().connection, (state) => state.isServerReachable);
 }
+
+export function useIsLocked(): boolean {
+	return useStore(useStores().appLock.store, (state) => state.isLocked);
+}

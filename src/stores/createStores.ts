@@ -1,6 +1,7 @@
 import type { StoreApi } from "zustand";
 import { type Api, createApi } from "@/api/createApi";
 import type { Services } from "@/services/Services";
+import { type AppLock, createAppLock } from "./appLock";
 import { type ConnectionState, createConnectionStore } from "./connectionStore";
 import { createPreferencesStore, type Preferences } from "./preferencesStore";
 import { createScanQueue, type ScanQueue } from "./scanQueue";
@@ -10,6 +11,7 @@ import { createSession, type Session } from "./session";
 /** The state that outlives a screen. One set exists per `<App>`. */
 export interface Stores {
 	api: Api;
+	appLock: AppLock;
 	connection: StoreApi<ConnectionState>;
 	preferences: StoreApi<Preferences>;
 	scanQueue: ScanQueue;
@@ -29,5 +31,6 @@ export function createStores(services: Services): Stores {
 	});
 	const session: Session = createSession(services, api);
 	const scanQueue = createScanQueue(services, api.createClient(null), session.store);
-	return { api, connection, preferences, scanQueue, serverClock, session };
+	const appLock = createAppLock(services, session.store);
+	return { api, appLock, connection, preferences, scanQueue, serverClock, session };
 }

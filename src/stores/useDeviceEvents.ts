@@ -8,7 +8,7 @@ const PROBE_INTERVAL_MS = 15_000;
 /** Restores the session, and refreshes server data on foreground and on reconnection. */
 export function useDeviceEvents(): void {
 	const { appState, network } = useServices();
-	const { connection, serverClock, session } = useStores();
+	const { appLock, connection, serverClock, session } = useStores();
 
 	useEffect(() => {
 		function refreshSession(): void {
@@ -25,6 +25,7 @@ export function useDeviceEvents(): void {
 		}, PROBE_INTERVAL_MS);
 		const subscriptions = [
 			appState.subscribe((status) => {
+				appLock.handleAppStatus(status);
 				serverClock.observe();
 				focusManager.setFocused(status !== "background");
 				if (status === "active") refreshSession();
@@ -39,5 +40,5 @@ export function useDeviceEvents(): void {
 			clearInterval(probeTimer);
 			for (const unsubscribe of subscriptions) unsubscribe();
 		};
-	}, [appState, network, connection, serverClock, session]);
+	}, [appState, network, appLock, connection, serverClock, session]);
 }

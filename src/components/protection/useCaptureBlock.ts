@@ -1,15 +1,17 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useId, useState } from "react";
 import { useServices } from "@/services/ServicesContext";
+import { useIsLocked } from "@/stores/StoresContext";
 
 /**
  * Blocks screen capture while the calling screen is focused. Returns true once the block is in
- * place: render protected content only then.
+ * place and the app is unlocked: render protected content only then.
  */
 export function useCaptureBlock(): boolean {
 	const { screenCapture } = useServices();
 	const key = useId();
 	const isFocused = useIsFocused();
+	const isLocked = useIsLocked();
 	const [isBlocked, setIsBlocked] = useState(false);
 
 	useEffect(() => {
@@ -23,5 +25,5 @@ export function useCaptureBlock(): boolean {
 		};
 	}, [screenCapture, key, isFocused]);
 
-	return isBlocked;
+	return isBlocked && !isLocked;
 }

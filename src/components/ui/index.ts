@@ -45,3 +45,4 @@ export { Sheet } from "./sheet/Sheet";
 export { SheetProvider } from "./sheet/SheetProvider";
 export { Text } from "./Text";
 export { Touchable } from "./Touchable";
+export { useBackHandler } from "./useBackHandler";

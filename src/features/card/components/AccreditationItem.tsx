@@ -1,0 +1,54 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { Accreditation } from "@/api/generated";
+import { AccreditationBadge } from "@/components/card/AccreditationBadge";
+import { LabelledValue, Text } from "@/components/ui";
+import { useDateFormatter } from "@/i18n";
+import { spacing } from "@/theme";
+
+export function AccreditationItem({
+	accreditation,
+}: {
+	accreditation: Accreditation;
+}): ReactElement {
+	const { t } = useTranslation();
+	const { formatDate } = useDateFormatter();
+	const { name, issuer, number, expiresOn, notes, state } = accreditation;
+	return (
+		<View style={styles.item}>
+			<View style={styles.titleRow}>
+				<View style={styles.title}>
+					<Text variant="bodyStrong">{name}</Text>
+					{issuer ? (
+						<Text variant="footnote" color="textMuted">
+							{issuer}
+						</Text>
+					) : null}
+				</View>
+				<AccreditationBadge state={state} />
+			</View>
+			<View style={styles.facts}>
+				<LabelledValue
+					label={t("common.fields.expires")}
+					value={expiresOn ? formatDate(expiresOn) : t("card.details.noExpiry")}
+				/>
+				{number ? (
+					<LabelledValue label={t("card.details.number")} value={number} isMonospace />
+				) : null}
+			</View>
+			{notes ? (
+				<Text variant="footnote" color="textSecondary">
+					{notes}
+				</Text>
+			) : null}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	item: { gap: spacing.md, padding: spacing.lg },
+	titleRow: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
+	title: { flex: 1, gap: 2 },
+	facts: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xxl, rowGap: spacing.sm },
+});
