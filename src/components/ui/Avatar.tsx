@@ -41,7 +41,7 @@ export function Avatar({
 				// The disk cache of expo-image is not encrypted.
 				<Image
 					source={{ uri: imageUri }}
-					alt=""
+					accessibilityLabel=""
 					cachePolicy="none"
 					style={StyleSheet.absoluteFill}
 				/>
