@@ -2,7 +2,7 @@ import sql, { empty, type Sql } from "sql-template-tag";
 import { z } from "zod";
 import { queryRow, queryRows } from "../database/query.ts";
 import type { Transaction } from "../database/transaction.ts";
-import { calendarDateSchema, idSchema, instantSchema } from "../http/fields.ts";
+import { idSchema, instantSchema } from "../http/fields.ts";
 import { createPage, decodeCursor, type Page, type PageQuery } from "../http/paging.ts";
 import {
 	type CardFieldContext,
@@ -13,10 +13,7 @@ import { PROPOSAL_COLUMN } from "../people/queries.ts";
 import { type CardProposal, COUNT_LIMIT, type NewCard, newCardSchema } from "../people/schemas.ts";
 import type { ApprovalRequest } from "./schemas.ts";
 
-const sortKeySchema = z.tuple([
-	instantSchema.refine((instant) => calendarDateSchema.safeParse(instant.slice(0, 10)).success),
-	idSchema,
-]);
+const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 interface PendingRequest extends ApprovalRequest {
 	/** Null unless the request is complete. */

@@ -28,10 +28,7 @@ export const auditQuerySchema = pageQuerySchema
 	.refine(isOrderedRange, RANGE_ISSUE);
 
 /** An entry's `at` and `id`. 18 digits fit a bigint. */
-export const auditSortKeySchema = z.tuple([
-	instantSchema.refine((instant) => instant >= "1900"),
-	z.string().regex(/^\d{1,18}$/),
-]);
+export const auditSortKeySchema = z.tuple([instantSchema, z.string().regex(/^\d{1,18}$/)]);
 export type AuditSortKey = z.infer<typeof auditSortKeySchema>;
 
 const erasableReferenceSchema = z.object({

@@ -42,7 +42,4 @@ export const deletionRequestPageSchema = createPageSchema(deletionRequestSchema)
 });
 export type DeletionRequestPage = z.infer<typeof deletionRequestPageSchema>;
 
-export const deletionSortKeySchema = z.tuple([
-	instantSchema.refine((instant) => instant >= "1900"),
-	idSchema,
-]);
+export const deletionSortKeySchema = z.tuple([instantSchema, idSchema]);

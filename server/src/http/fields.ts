@@ -4,6 +4,8 @@ import { z } from "zod";
 // bidirectional overrides. PostgreSQL rejects the first two; the others disguise a name.
 const INVISIBLE_CHARACTERS = /[^\P{Cc}\n]|[\p{Cs}\u200B\u202A-\u202E\u2066-\u2069\uFEFF]/gu;
 
+const MAX_INSTANT_LENGTH = "2027-03-10T09:00:00.123456789Z".length;
+
 function normaliseMultilineText(text: string): string {
 	return text.replaceAll("\t", " ").replace(INVISIBLE_CHARACTERS, "").normalize("NFC").trim();
 }
@@ -23,7 +25,14 @@ export function createMultilineSchema(minLength: number, maxLength: number): z.Z
 
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
-export const instantSchema = z.iso.datetime();
+
+/** PostgreSQL has no year 0, and cannot parse a fraction of a second of unbounded length. */
+export const instantSchema = z.iso
+	.datetime()
+	.refine(
+		(instant) => instant >= "1900" && instant.length <= MAX_INSTANT_LENGTH,
+		"Expected a year from 1900 and at most nine decimal places",
+	);
 
 /** From 1900 to 2199: PostgreSQL has no year 0, and any other year is a typing error. */
 export const calendarDateSchema = z.iso

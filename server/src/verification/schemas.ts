@@ -6,11 +6,6 @@ const MAX_SCANS_PER_UPLOAD = 100;
 
 const scannedTextSchema = z.string().describe("The text of the QR code, whatever it holds.");
 const scanResultSchema = z.enum(["valid", "invalid"]);
-/** PostgreSQL has no year 0. */
-const recentInstantSchema = instantSchema.refine(
-	(instant) => instant >= "2000",
-	"Expected a year from 2000",
-);
 
 const scanReasonSchema = z
 	.enum([
@@ -67,7 +62,7 @@ export const verificationSchema = z
 export type Verification = z.infer<typeof verificationSchema>;
 
 export const revocationListQuerySchema = z.object({
-	since: recentInstantSchema
+	since: instantSchema
 		.optional()
 		.describe("The serverTime of the last response. Limits entries to the changes since then."),
 });
@@ -95,7 +90,7 @@ const offlineScanSchema = z
 	.object({
 		scanId: idSchema,
 		token: scannedTextSchema,
-		scannedAt: recentInstantSchema,
+		scannedAt: instantSchema,
 		result: scanResultSchema.describe("What the verifier's phone showed."),
 		reason: scanReasonSchema.optional(),
 		siteId: idSchema.optional(),
