@@ -96,6 +96,16 @@ describe("deliverOutboxJob", () => {
 		expect(smtp.connectionCount).toBeLessThanOrEqual(MAX_SMTP_CONNECTIONS);
 	});
 
+	it("keeps a line break in a subject from starting a header", async () => {
+		const smtp = await startSmtpServer();
+		const en = { ...content.en, subject: "Welcome\r\nBcc: other@example.com" };
+		await queueMessages(["zoe@example.com"], { content: { ...content, en } });
+
+		await smtp.deliver();
+
+		expect(smtp.received[0].source).not.toMatch(/^Bcc:/m);
+	});
+
 	it("uses the language of the recipient's profile", async () => {
 		const smtp = await startSmtpServer();
 		await queueMessages(["chloe@example.com"]);
