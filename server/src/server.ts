@@ -1,4 +1,4 @@
-import type { RequestListener } from "node:http";
+import type { Express } from "express";
 import { assertMigrated } from "./database/migrate.ts";
 import { assertRowSecurityActive } from "./database/pools.ts";
 import { closeDependencies, type Dependencies } from "./dependencies.ts";
@@ -21,7 +21,7 @@ export interface RunningServer {
 
 export async function startServer(
 	dependencies: Dependencies,
-	app: RequestListener,
+	app: Express,
 	jobs: Job[] = allJobs,
 ): Promise<RunningServer> {
 	const { config, logger, ownerPool, requestPool } = dependencies;
