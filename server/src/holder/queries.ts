@@ -1,7 +1,8 @@
 import type { AccessClaims } from "../auth/access-token.ts";
 import { assertAccess, type CallerRow } from "../auth/authorisation.ts";
 import type { Card } from "../cards/schemas.ts";
-import { type Database, queryOptionalRow } from "../database/query.ts";
+import { createBatchedQuery } from "../database/batch.ts";
+import type { Database } from "../database/query.ts";
 
 export interface QrTokenFields extends CallerRow {
 	/** Null without a card, as are the card's other fields. */
@@ -15,20 +16,23 @@ export interface QrTokenFields extends CallerRow {
 	devicePublicKey: Buffer | null;
 }
 
+const findQrTokenFields = createBatchedQuery<AccessClaims & { now: Date }, QrTokenFields>(
+	"find_qr_token_fields",
+	`
+		select index, membership_id, membership_state, app_role, card_id, version, full_name,
+			card_number, display_status, card_expires_at, offline_hours, device_public_key
+		from json_to_recordset($1) as claims (
+			index int, "userId" uuid, "sessionId" uuid, "organisationId" uuid, now timestamptz)
+		cross join find_qr_token_fields("userId", "sessionId", "organisationId", now)`,
+);
+
 /** Authorises the caller as a holder and reads their card, in one call. */
 export async function getQrTokenFields(
 	database: Database,
 	claims: AccessClaims,
 	now: Date,
 ): Promise<QrTokenFields> {
-	const row = await queryOptionalRow<QrTokenFields>(database, {
-		name: "find_qr_token_fields",
-		text: `
-			select membership_id, membership_state, app_role, card_id, version, full_name, card_number,
-				display_status, card_expires_at, offline_hours, device_public_key
-			from find_qr_token_fields($1, $2, $3, $4)`,
-		values: [claims.userId, claims.sessionId, claims.organisationId, now],
-	});
+	const row = await findQrTokenFields(database, { ...claims, now });
 	assertAccess(row, "holder");
 	return row;
 }

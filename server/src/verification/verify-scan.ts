@@ -1,8 +1,9 @@
 import type { AccessClaims } from "../auth/access-token.ts";
 import { assertAccess, type CallerRow } from "../auth/authorisation.ts";
+import { createBatchedQuery } from "../database/batch.ts";
 import type { Dependencies } from "../dependencies.ts";
 import { ApiError } from "../http/api-error.ts";
-import { verifyQrToken } from "../qr-token/qr-token.ts";
+import { type QrTokenVerification, verifyQrToken } from "../qr-token/qr-token.ts";
 import type { Verification, VerifyRequest } from "./schemas.ts";
 
 const ERROR_DETAILS = {
@@ -16,10 +17,28 @@ interface VerifyCardRow extends CallerRow {
 		| { error: keyof typeof ERROR_DETAILS };
 }
 
-const VERIFY_CARD = `
-	select membership_id as "membershipId", membership_state as "membershipState",
-		app_role as "appRole", outcome
-	from verify_card($1, $2, $3, $4, $5, $6, $7, $8, $9)`;
+interface CheckedScan extends AccessClaims, Omit<VerifyRequest, "token"> {
+	checkedAt: string;
+	tokenReason: QrTokenVerification["reason"];
+	cardId: string | undefined;
+	version: number | undefined;
+}
+
+// In scanId order, so that two batches which repeat each other's scanIds cannot deadlock.
+const verifyCard = createBatchedQuery<CheckedScan, VerifyCardRow>(
+	"verify_card",
+	`
+		select index, membership_id, membership_state, app_role, outcome
+		from (
+			select * from json_to_recordset($1) as scan (
+				index int, "userId" uuid, "sessionId" uuid, "organisationId" uuid,
+				"checkedAt" timestamptz, "scanId" uuid, "siteId" uuid, "tokenReason" text,
+				"cardId" uuid, version bigint)
+			order by "scanId"
+		) as scan
+		cross join verify_card("userId", "sessionId", "organisationId", "checkedAt", "scanId",
+			"siteId", "tokenReason", "cardId", version)`,
+);
 
 /** Checks the token here and the card in one database call, which also authorises and logs. */
 export async function verifyScan(
@@ -34,22 +53,17 @@ export async function verifyScan(
 		organisationId: organisationId ?? "",
 		now,
 	});
-	const { rows } = await requestPool.query<VerifyCardRow>({
-		name: "verify_card",
-		text: VERIFY_CARD,
-		values: [
-			userId,
-			sessionId,
-			organisationId,
-			checkedAt,
-			scanId,
-			siteId,
-			tokenReason,
-			payload?.cardId,
-			payload?.version,
-		],
+	const row = await verifyCard(requestPool, {
+		userId,
+		sessionId,
+		organisationId,
+		checkedAt,
+		scanId,
+		siteId,
+		tokenReason,
+		cardId: payload?.cardId,
+		version: payload?.version,
 	});
-	const row = rows[0] ?? null;
 	assertAccess(row, "verifier");
 
 	const { outcome } = row;
