@@ -23,7 +23,9 @@ create table person_summaries (
 create index on person_summaries (org_id, sort_name, membership_id) include (search_text);
 create index on person_summaries (org_id, site_id, sort_name, membership_id);
 create index on person_summaries (org_id, status, expires_on);
-create index on person_summaries using gin (search_text gin_trgm_ops) with (fastupdate = off);
+-- Every search reads the pending list, so it is short. Without one, bulk updates take twice as long.
+create index on person_summaries using gin (search_text gin_trgm_ops)
+  with (gin_pending_list_limit = 256);
 
 -- One row per membership that has had a card.
 create table site_clearances (
