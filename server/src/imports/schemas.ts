@@ -60,7 +60,6 @@ export type RowError = z.infer<typeof rowErrorSchema>;
 const actionSchema = z
 	.enum(["invite", "update", "unchanged", "skip", "error"])
 	.meta({ id: "ImportAction" });
-export type ImportAction = z.infer<typeof actionSchema>;
 
 const skipReasonSchema = z.enum(["removed", "rejected", "revoked", "declined", "no_card"]);
 export type SkipReason = z.infer<typeof skipReasonSchema>;
@@ -91,7 +90,13 @@ export type PreviewRow = z.infer<typeof previewRowSchema>;
 export const importPreviewSchema = z
 	.object({
 		previewHash: z.string().describe("Pass it to POST /imports to apply exactly this preview."),
-		counts: z.record(actionSchema, z.int()),
+		counts: z.object({
+			invite: z.int(),
+			update: z.int(),
+			unchanged: z.int(),
+			skip: z.int(),
+			error: z.int(),
+		}),
 		newSites: z.array(z.string()),
 		newRoles: z.array(z.string()),
 		ignoredColumns: z.array(z.string()),

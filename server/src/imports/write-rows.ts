@@ -57,12 +57,6 @@ function mergeRow(row: PreviewRow, { peopleByEmail, labels }: ImportPlan): Updat
 	return { ...person, ...writtenValues, changedFields } as UpdatedPerson;
 }
 
-function selectPeople(people: UpdatedPerson[]): Sql {
-	return sql`jsonb_to_recordset(${JSON.stringify(people)}) as person (
-		id uuid, kind text, "fullName" text, "employmentType" text, "roleId" uuid, "siteId" uuid,
-		"expiresOn" date, "cardNumber" text)`;
-}
-
 const SET_CARD_DETAILS = sql`
 	set (employment_type, role_id, site_id, expires_on, card_number)
 		= ("employmentType", "roleId", "siteId", "expiresOn", "cardNumber")`;
@@ -70,34 +64,55 @@ const SET_CARD_DETAILS = sql`
 async function updatePeople(
 	transaction: Transaction,
 	organisationId: string,
-	people: UpdatedPerson[],
+	allPeople: UpdatedPerson[],
 ): Promise<void> {
-	const source = selectPeople(people);
-	const ids = people.map(({ id }) => id);
-	const statements = [
-		sql`
+	/** `createStatement` repeats `ids` as a condition, so that the planner uses an index. */
+	async function update(
+		isIncluded: (person: UpdatedPerson) => boolean,
+		createStatement: (source: Sql, ids: string[]) => Sql,
+	): Promise<void> {
+		const people = allPeople.filter(isIncluded);
+		if (people.length === 0) return;
+		const source = sql`jsonb_to_recordset(${JSON.stringify(people)}) as person (
+			id uuid, "fullName" text, "employmentType" text, "roleId" uuid, "siteId" uuid,
+			"expiresOn" date, "cardNumber" text)`;
+		const ids = people.map(({ id }) => id);
+		await executeStatement(transaction, createStatement(source, ids));
+	}
+
+	await update(
+		({ kind }) => kind === "invitation",
+		(source, ids) => sql`
 			update invitations i ${SET_CARD_DETAILS}, full_name = "fullName" from ${source}
-			where kind = 'invitation' and i.id = person.id and i.id = any (${ids})`,
-		// An applicant's row is always written: its updated_at tells a reviewer that it changed.
-		sql`
+			where i.id = person.id and i.id = any (${ids})`,
+	);
+	// An applicant's row is always written: its updated_at tells a reviewer that it changed.
+	await update(
+		({ kind, changedFields }) =>
+			kind === "proposal" || (kind !== "invitation" && changedFields.includes("fullName")),
+		(source, ids) => sql`
 			update memberships m set full_name = "fullName" from ${source}
-			where m.id = person.id and m.id = any (${ids})
-				and (kind = 'proposal' or full_name <> "fullName")`,
-		sql`
+			where m.id = person.id and m.id = any (${ids})`,
+	);
+	await update(
+		({ kind, changedFields }) =>
+			kind === "card" && changedFields.some((field) => field !== "fullName"),
+		(source, ids) => sql`
 			update identity_records ${SET_CARD_DETAILS} from ${source}
-			where kind = 'card' and membership_id = person.id and membership_id = any (${ids})
-				and is_current`,
-		sql`
+			where membership_id = person.id and membership_id = any (${ids}) and is_current`,
+	);
+	await update(
+		({ kind }) => kind === "proposal",
+		(source) => sql`
 			insert into card_proposals
 				(org_id, membership_id, employment_type, role_id, site_id, expires_on, card_number)
 			select ${organisationId}, id, "employmentType", "roleId", "siteId", "expiresOn", "cardNumber"
-			from ${source} where kind = 'proposal'
+			from ${source}
 			on conflict (membership_id) do update
 			set employment_type = excluded.employment_type, role_id = excluded.role_id,
 				site_id = excluded.site_id, expires_on = excluded.expires_on,
 				card_number = excluded.card_number`,
-	];
-	for (const statement of statements) await executeStatement(transaction, statement);
+	);
 }
 
 function createUpdateEntry({ id, kind, changedFields }: UpdatedPerson): NewAuditEntry {

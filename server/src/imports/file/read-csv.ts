@@ -3,9 +3,16 @@ import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { CsvError, parse } from "csv-parse";
 import { ApiError } from "../../http/api-error.ts";
 import { findHeader } from "./columns.ts";
-import { hasContent, MAX_READ_ROW_COUNT, type Sheet, type SheetRow } from "./sheet.ts";
+import {
+	hasContent,
+	MAX_COLUMN_COUNT,
+	MAX_READ_ROW_COUNT,
+	type Sheet,
+	type SheetRow,
+} from "./sheet.ts";
 
 const DELIMITERS = [",", ";", "\t"];
+const SEPARATOR_BYTES = new Set(Buffer.from(`${DELIMITERS.join("")}\r\n`));
 const CHUNK_BYTES = 16 * 1024;
 const HEADER_SEARCH_LENGTH = 32 * 1024;
 
@@ -30,6 +37,11 @@ function detectDelimiter(text: string): string {
 	return DELIMITERS[headerCounts.indexOf(Math.max(...headerCounts))] ?? ",";
 }
 
+/** Excel can save a million empty rows after the data, which would take seconds to parse. */
+function trimEmptyEnd(bytes: Buffer): Buffer {
+	return bytes.subarray(0, bytes.findLastIndex((byte) => !SEPARATOR_BYTES.has(byte)) + 1);
+}
+
 async function* generateChunks(bytes: Buffer): AsyncGenerator<Buffer> {
 	for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
 		await yieldToEventLoop();
@@ -43,14 +55,16 @@ export async function readCsv(bytes: Buffer): Promise<Sheet> {
 		record_delimiter: ["\r\n", "\n", "\r"],
 		bom: true,
 		ltrim: true,
+		ignore_last_delimiters: MAX_COLUMN_COUNT,
 		relax_column_count: true,
 		relax_quotes: true,
 		skip_empty_lines: true,
 		info: true,
 	});
+	const chunks = Readable.from(generateChunks(trimEmptyEnd(bytes)));
 	const rows: SheetRow[] = [];
 	try {
-		for await (const { record, info } of Readable.from(generateChunks(bytes)).pipe(parser)) {
+		for await (const { record, info } of chunks.pipe(parser)) {
 			const rowNumber = info.records + info.empty_lines;
 			if (hasContent(record)) rows.push({ rowNumber, cells: record });
 			if (rows.length === MAX_READ_ROW_COUNT) break;

@@ -9,7 +9,7 @@ import { isWorkbook, readWorkbook } from "./read-workbook.ts";
 import { hasContent, MAX_ROW_COUNT, type Sheet, type SheetRow } from "./sheet.ts";
 
 // Longer than any valid value, so that a cell that is cut here is still reported as invalid.
-const MAX_CELL_LENGTH = 300;
+const MAX_CELL_LENGTH = 1000;
 
 export interface RosterRow {
 	rowNumber: number;
@@ -28,9 +28,7 @@ export interface Roster {
 }
 
 function normaliseCell(text = ""): string {
-	return unescapeFormula(normaliseLine(text))
-		.slice(0, MAX_CELL_LENGTH)
-		.replace(/\p{Cs}/u, "");
+	return unescapeFormula(normaliseLine(text.trim().slice(0, MAX_CELL_LENGTH)));
 }
 
 /** Also accepts the forms that mail programs copy: "mailto:a@b.c" and "Name <a@b.c>". */

@@ -1,6 +1,8 @@
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
 export const MAX_UNPACKED_BYTES = 50 * 1024 * 1024;
 export const MAX_ROW_COUNT = 20_000;
+/** Later columns are not read. */
+export const MAX_COLUMN_COUNT = 256;
 /** The header is among this many non-empty rows. */
 export const HEADER_SEARCH_ROW_COUNT = 50;
 /** A reader stops here: a sheet of this length exceeds MAX_ROW_COUNT wherever its header is. */

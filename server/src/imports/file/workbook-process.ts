@@ -1,7 +1,13 @@
 // The child process of read-workbook.ts: receives a workbook's bytes and replies once.
 import { unzipSync } from "fflate";
 import readXlsxFile from "read-excel-file/universal";
-import { hasContent, MAX_READ_ROW_COUNT, MAX_UNPACKED_BYTES, type Sheet } from "./sheet.ts";
+import {
+	hasContent,
+	MAX_COLUMN_COUNT,
+	MAX_READ_ROW_COUNT,
+	MAX_UNPACKED_BYTES,
+	type Sheet,
+} from "./sheet.ts";
 
 export type WorkbookReply = Sheet[] | "too_large" | "unreadable";
 
@@ -27,7 +33,10 @@ async function parseWorkbook(bytes: Uint8Array<ArrayBuffer>): Promise<WorkbookRe
 	return sheets.map(({ sheet, data }) => ({
 		name: sheet,
 		rows: data
-			.map((values, index) => ({ rowNumber: index + 1, cells: values.map(formatCell) }))
+			.map((values, index) => ({
+				rowNumber: index + 1,
+				cells: values.slice(0, MAX_COLUMN_COUNT).map(formatCell),
+			}))
 			.filter(({ cells }) => hasContent(cells))
 			.slice(0, MAX_READ_ROW_COUNT),
 	}));
