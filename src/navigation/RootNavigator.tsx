@@ -9,6 +9,7 @@ import { CardDetailsScreen } from "@/features/card/CardDetailsScreen";
 import { DeletionRequestsScreen } from "@/features/deletion/DeletionRequestsScreen";
 import { RequestDeletionScreen } from "@/features/deletion/RequestDeletionScreen";
 import { ImportRosterScreen } from "@/features/imports/ImportRosterScreen";
+import { AcceptInvitationScreen } from "@/features/invitations/AcceptInvitationScreen";
 import { InvitationsScreen } from "@/features/invitations/InvitationsScreen";
 import { InvitePersonScreen } from "@/features/invitations/InvitePersonScreen";
 import { ActivateScreen } from "@/features/membership/ActivateScreen";
@@ -62,6 +63,7 @@ export function RootNavigator(): ReactElement {
 							<Stack.Screen name="Password" component={PasswordScreen} />
 							<Stack.Screen name="Devices" component={DevicesScreen} />
 							<Stack.Screen name="Privacy" component={PrivacyScreen} />
+							<Stack.Screen name="AcceptInvitation" component={AcceptInvitationScreen} />
 							<Stack.Screen name="JoinOrganisation" component={ActivateScreen} />
 							<Stack.Screen name="RequestDeletion" component={RequestDeletionScreen} />
 						</Stack.Group>

@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { OwnInvitation } from "@/api/generated/types.gen";
 import type { CodeDelivery } from "@/components/account/useCodeRequest";
 
 export type TabParamList = {
@@ -20,6 +21,7 @@ export type RootStackParamList = {
 	/** Settings for a user who has no tabs. */
 	AccountSettings: undefined;
 	JoinOrganisation: { isReapplying: boolean } | undefined;
+	AcceptInvitation: { invitation: OwnInvitation };
 	Password: undefined;
 	Devices: undefined;
 	Privacy: undefined;

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { WaitingInvitations } from "@/components/invitations/WaitingInvitations";
 import { Avatar, ListGroup, ListRow, Sheet, Text } from "@/components/ui";
 import { useAccount } from "@/stores/AccountContext";
 import { useStores } from "@/stores/StoresContext";
@@ -22,6 +23,7 @@ export function OrganisationSwitcher({ isOpen, onClose }: OrganisationSwitcherPr
 
 	return (
 		<Sheet isOpen={isOpen} onClose={onClose} title={t("membership.switcher.title")}>
+			<WaitingInvitations onOpen={onClose} />
 			{account.memberships.length === 0 ? (
 				<Text variant="callout" color="textSecondary">
 					{t("membership.switcher.empty")}

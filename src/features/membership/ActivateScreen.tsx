@@ -2,6 +2,7 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { WaitingInvitations } from "@/components/invitations/WaitingInvitations";
 import { ScrollScreen, StackHeader, Text } from "@/components/ui";
 import { useAccount } from "@/stores/AccountContext";
 import { spacing } from "@/theme";
@@ -25,6 +26,7 @@ export function ActivateScreen({ route }: ActivateScreenProps): ReactElement {
 				</Text>
 				<Text color="textSecondary">{t(`membership.activate.${purpose}.message`)}</Text>
 			</View>
+			<WaitingInvitations />
 			<ActivationForm />
 		</ScrollScreen>
 	);

@@ -5,6 +5,7 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { WaitingInvitations } from "@/components/invitations/WaitingInvitations";
 import {
 	Button,
 	EmptyState,
@@ -69,6 +70,7 @@ export function PendingScreen(): ReactElement | null {
 				title={t(`membership.${state}.title`)}
 				message={t(`membership.${state}.message`, { organisationName })}
 			/>
+			<WaitingInvitations />
 			<Panel>
 				{state === "rejected" && rejectReason ? (
 					<LabelledValue label={t("common.reason")} value={rejectReason} />

@@ -1,3 +1,148 @@
 import type { imports as english } from "../en/imports";
 
-export const imports: typeof english = {};
+export const imports: typeof english = {
+	title: "Importer une liste",
+	intro: {
+		heading: "Invitez tout le monde en une fois",
+		message:
+			"Choisissez un fichier CSV ou Excel, avec une ligne par personne. Vous verrez les changements avant tout enregistrement.",
+		template: "Obtenir le modèle",
+		templateFileName: "modele-liste.csv",
+		columns: "Colonnes, dans l’ordre de votre choix",
+		limits:
+			"Jusqu’à 20 000 lignes et 10 Mo. Pour une personne déjà présente, une cellule vide conserve la valeur enregistrée. Un import ne retire jamais personne.",
+		choose: "Choisir un fichier",
+	},
+	columns: {
+		email: "E-mail",
+		full_name: "Nom complet",
+		employment_type: "Type de contrat",
+		role: "Poste",
+		site: "Site",
+		expires_on: "Date d’expiration",
+		card_number: "Numéro de carte",
+	},
+	columnHints: {
+		email: "Identifie les personnes déjà présentes",
+		full_name: "Ou un prénom et un nom",
+		employment_type: "Salarié ou prestataire",
+		role: "Les nouveaux postes sont créés",
+		site: "Les nouveaux sites sont créés",
+		expires_on: "Par exemple 31/03/2028 ou 2028-03-31",
+		card_number: "Facultatif, 20 caractères au plus",
+	},
+	file: {
+		checking: "Vérification…",
+		rowCount_one: "{{count}} ligne",
+		rowCount_other: "{{count, number}} lignes",
+		change: "Changer",
+		changeLabel: "Changer de fichier",
+		chooseAnother: "Choisir un autre fichier",
+		tooLarge: "{{name}} dépasse 10 Mo. Divisez-le en plusieurs fichiers.",
+		unreadable:
+			"Ce fichier n’a pas pu être ouvert. Téléchargez-le sur ce téléphone, puis réessayez.",
+		refused: "Ce fichier ne peut pas être importé",
+		notChecked: "Impossible de vérifier ce fichier",
+		columns_one: "Colonne : {{names}}",
+		columns_other: "Colonnes : {{names}}",
+		atRow: "Voyez la ligne {{rowNumber}}.",
+	},
+	dateOrder: {
+		heading: "Le jour ou le mois en premier ?",
+		message:
+			"Les dates de ce fichier ne permettent pas de trancher. Votre réponse vaut pour toutes.",
+		dayFirst: "Le jour",
+		monthFirst: "Le mois",
+		noDate: "Date impossible",
+		settled: {
+			dayFirst: "Les dates sont lues avec le jour en premier.",
+			monthFirst: "Les dates sont lues avec le mois en premier.",
+		},
+	},
+	actions: {
+		invite: "À inviter",
+		update: "À modifier",
+		unchanged: "Inchangées",
+		skip: "Ignorées",
+		error: "Erreurs",
+		leftAlone: "Sans effet",
+	},
+	preview: {
+		total: "{{total, number}}",
+		filter: "Lignes à afficher",
+		newSites: "Nouveaux sites",
+		newRoles: "Nouveaux postes",
+		ignoredColumns: "Colonnes non importées",
+		ignoredSheets: "Feuilles non importées",
+		andMore_one: "{{names}} et {{count}} autre",
+		andMore_other: "{{names}} et {{count, number}} autres",
+		errorCount_one: "{{count}} ligne à corriger",
+		errorCount_other: "{{count, number}} lignes à corriger",
+		errorAdvice:
+			"Corrigez le fichier, puis choisissez-le à nouveau. Les lignes en erreur ne sont pas importées.",
+		upToDate: "Ce fichier ne changerait rien.",
+		apply_one: "Importer {{count}} ligne",
+		apply_other: "Importer {{count, number}} lignes",
+	},
+	row: {
+		number: "Ligne {{rowNumber}}",
+		unnamed: "Sans nom",
+		change: "{{column}} : {{from}} → {{to}}",
+		error: "{{column}} : {{cause}}",
+	},
+	rowErrors: {
+		required: "la cellule est vide.",
+		extra_cells:
+			"Cette ligne a plus de cellules que d’en-têtes. Mettez entre guillemets toute valeur contenant une virgule ou un point-virgule.",
+		email_invalid: "« {{value}} » n’est pas une adresse e-mail.",
+		name_invalid: "utilisez de 2 à 100 caractères.",
+		employment_type_invalid: "remplacez « {{value}} » par salarié ou prestataire.",
+		label_invalid: "utilisez un nom de 100 caractères au plus.",
+		archived:
+			"« {{value}} » est archivé. Restaurez-le dans les réglages ou choisissez-en un autre.",
+		date_invalid: "« {{value}} » n’est pas une date.",
+		date_ambiguous: "« {{value}} » peut commencer par le jour ou par le mois.",
+		expiry_in_past: "{{value}} est une date passée.",
+		expiry_too_far: "{{value}} est dans plus de 10 ans.",
+		card_number_invalid: "utilisez 20 caractères au plus, sans accents.",
+		card_number_rounded:
+			"votre tableur l’a arrondi à {{value}}. Mettez la colonne au format texte.",
+		card_number_taken: "{{value}} est déjà utilisé.",
+		duplicate: "la ligne {{otherRowNumber}} a le même.",
+	},
+	skipReasons: {
+		removed: "Ne fait plus partie de l’organisation",
+		rejected: "Sa demande a été refusée",
+		revoked: "Sa carte est révoquée",
+		declined: "A refusé son invitation",
+		no_card: "Membre sans carte. Délivrez-en une depuis sa fiche.",
+	},
+	confirm: {
+		title_one: "Importer {{count}} ligne ?",
+		title_other: "Importer {{count, number}} lignes ?",
+		invite_one: "{{count}} personne recevra une invitation par e-mail.",
+		invite_other: "{{count, number}} personnes recevront une invitation par e-mail.",
+		update_one: "{{count}} fiche sera modifiée.",
+		update_other: "{{count, number}} fiches seront modifiées.",
+		error_one: "{{count}} ligne en erreur sera écartée.",
+		error_other: "{{count, number}} lignes en erreur seront écartées.",
+		action: "Importer",
+	},
+	progress: {
+		title: "Import en cours",
+		message: "Gardez Crewmark ouvert. Rien n’est enregistré avant la dernière ligne.",
+		percent: "{{percent}} %",
+	},
+	result: {
+		title: "Import terminé",
+		invite_one: "{{count}} personne invitée. Sa demande vous parviendra dès son accord.",
+		invite_other:
+			"{{count, number}} personnes invitées. Leurs demandes vous parviendront dès leur accord.",
+		update_one: "{{count}} fiche modifiée.",
+		update_other: "{{count, number}} fiches modifiées.",
+		error_one: "{{count}} ligne en erreur a été écartée : corrigez-la et réimportez le fichier.",
+		error_other:
+			"{{count, number}} lignes en erreur ont été écartées : corrigez-les et réimportez le fichier.",
+		invitations: "Voir les invitations",
+	},
+};
