@@ -2,6 +2,8 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ComponentType, type ReactElement, use } from "react";
 import { SheetProvider } from "@/components/ui";
+import { ApproveRequestScreen } from "@/features/approvals/ApproveRequestScreen";
+import { ReviewRequestsScreen } from "@/features/approvals/ReviewRequestsScreen";
 import { PersonHistoryScreen } from "@/features/audit/PersonHistoryScreen";
 import { SignInCodeScreen } from "@/features/auth/SignInCodeScreen";
 import { SignInScreen } from "@/features/auth/SignInScreen";
@@ -17,6 +19,8 @@ import { PendingScreen } from "@/features/membership/PendingScreen";
 import { OrganisationScreen } from "@/features/organisation/OrganisationScreen";
 import { SiteScreen } from "@/features/organisation/SiteScreen";
 import { SitesAndRolesScreen } from "@/features/organisation/SitesAndRolesScreen";
+import { AccreditationScreen } from "@/features/people/AccreditationScreen";
+import { IssueCardScreen } from "@/features/people/IssueCardScreen";
 import { PersonScreen } from "@/features/people/PersonScreen";
 import { DevicesScreen } from "@/features/settings/DevicesScreen";
 import { PasswordScreen } from "@/features/settings/PasswordScreen";
@@ -71,6 +75,10 @@ export function RootNavigator(): ReactElement {
 					{isApproved && <Stack.Screen name="CardDetails" component={CardDetailsScreen} />}
 					{isApproved && membership.appRole === "admin" && (
 						<Stack.Group>
+							<Stack.Screen name="ApproveRequest" component={ApproveRequestScreen} />
+							<Stack.Screen name="ReviewRequests" component={ReviewRequestsScreen} />
+							<Stack.Screen name="IssueCard" component={IssueCardScreen} />
+							<Stack.Screen name="Accreditation" component={AccreditationScreen} />
 							<Stack.Screen name="Person" component={PersonScreen} />
 							<Stack.Screen name="PersonHistory" component={PersonHistoryScreen} />
 							<Stack.Screen name="Organisation" component={OrganisationScreen} />

@@ -12,6 +12,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Icon, type IconComponent } from "@/components/ui";
 import { ApprovalsScreen } from "@/features/approvals/ApprovalsScreen";
+import { useApprovalCount } from "@/features/approvals/hooks/useApprovals";
 import { AuditLogScreen } from "@/features/audit/AuditLogScreen";
 import { CardScreen } from "@/features/card/CardScreen";
 import { PeopleScreen } from "@/features/people/PeopleScreen";
@@ -23,6 +24,8 @@ import type { TabParamList } from "./routes";
 import { renderScreenLayout } from "./screenLayout";
 
 const Tab = createBottomTabNavigator<TabParamList>();
+
+const MAX_BADGE_COUNT = 99;
 
 const TAB_ICONS: Record<keyof TabParamList, IconComponent> = {
 	Card: IdCard,
@@ -38,6 +41,7 @@ export function TabNavigator(): ReactElement {
 	const { colors } = useTheme();
 	const styles = useStyles();
 	const { appRole } = useMembership();
+	const approvalCount = useApprovalCount();
 
 	function getTabOptions(name: keyof TabParamList): BottomTabNavigationOptions {
 		return {
@@ -56,6 +60,12 @@ export function TabNavigator(): ReactElement {
 		};
 	}
 
+	const badgeOptions: BottomTabNavigationOptions = {
+		tabBarBadge: approvalCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : approvalCount,
+		tabBarBadgeStyle: styles.badge,
+		tabBarAccessibilityLabel: t("approvals.tabLabel", { count: approvalCount }),
+	};
+
 	return (
 		<Tab.Navigator
 			screenOptions={({ route }) => getTabOptions(route.name)}
@@ -65,7 +75,11 @@ export function TabNavigator(): ReactElement {
 			{appRole !== "holder" && <Tab.Screen name="Scan" component={ScanScreen} />}
 			{appRole === "admin" && (
 				<Tab.Group>
-					<Tab.Screen name="Approvals" component={ApprovalsScreen} />
+					<Tab.Screen
+						name="Approvals"
+						component={ApprovalsScreen}
+						options={approvalCount > 0 ? badgeOptions : {}}
+					/>
 					<Tab.Screen name="People" component={PeopleScreen} />
 					<Tab.Screen name="Log" component={AuditLogScreen} />
 				</Tab.Group>
@@ -77,6 +91,12 @@ export function TabNavigator(): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
 	tabBar: { backgroundColor: colors.surface, borderTopColor: colors.border },
+	badge: {
+		backgroundColor: colors.dangerFill,
+		color: colors.onFill,
+		fontFamily: fontFamilies.semibold,
+		fontSize: 11,
+	},
 	// Without lineHeight and flexShrink the label loses its descenders.
 	label: {
 		fontFamily: fontFamilies.medium,

@@ -1,5 +1,11 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
-import type { OwnInvitation } from "@/api/generated/types.gen";
+import type {
+	Accreditation,
+	ApprovalRequest,
+	OwnInvitation,
+	Person,
+	PersonSummary,
+} from "@/api/generated/types.gen";
 import type { CodeDelivery } from "@/components/account/useCodeRequest";
 
 export type TabParamList = {
@@ -32,7 +38,17 @@ export type RootStackParamList = {
 	CardDetails: undefined;
 
 	// Admin: people
-	Person: { membershipId: string };
+	ApproveRequest: { request: ApprovalRequest };
+	ReviewRequests: undefined;
+	/** `summary` is shown until the person has loaded. */
+	Person: { membershipId: string; summary?: PersonSummary };
+	IssueCard: { person: Person };
+	Accreditation: {
+		membershipId: string;
+		fullName: string;
+		accreditation?: Accreditation;
+		initialName?: string;
+	};
 
 	// Admin: organisation
 	PersonHistory: { membershipId: string; fullName: string };

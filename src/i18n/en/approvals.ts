@@ -29,7 +29,6 @@ export const approvals = {
 		openHint: "Approve the requests that have every card detail",
 		title: "Review photos",
 		hint: "Select each photo that clearly shows the person. They join as holders.",
-		selectAll: "Select all",
 		until: "Until {{date}}",
 		approve_one: "Approve {{count}} request",
 		approve_other: "Approve {{count}} requests",

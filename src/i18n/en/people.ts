@@ -16,6 +16,10 @@ export const people = {
 		exportHint: "A CSV file for Excel",
 	},
 	states: {
+		active: "Active",
+		suspended: "Suspended",
+		revoked: "Revoked",
+		expired: "Expired",
 		expiring: "Expiring",
 		missing_accreditation: "Missing accreditation",
 		no_card: "No card",

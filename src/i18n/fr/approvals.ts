@@ -32,7 +32,6 @@ export const approvals: typeof english = {
 		openHint: "Approuvez les demandes dont la carte est complète",
 		title: "Vérifier les photos",
 		hint: "Sélectionnez chaque photo qui montre clairement la personne. Elle rejoindra l’organisation comme titulaire.",
-		selectAll: "Tout sélectionner",
 		until: "Jusqu’au {{date}}",
 		approve_one: "Approuver {{count}} demande",
 		approve_other: "Approuver {{count}} demandes",

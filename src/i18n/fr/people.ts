@@ -18,6 +18,10 @@ export const people: typeof english = {
 		exportHint: "Un fichier CSV pour Excel",
 	},
 	states: {
+		active: "Actives",
+		suspended: "Suspendues",
+		revoked: "Révoquées",
+		expired: "Expirées",
 		expiring: "Expire bientôt",
 		missing_accreditation: "Habilitation manquante",
 		no_card: "Sans carte",

@@ -10,9 +10,9 @@ import {
 	listAccreditationNamesOptions,
 } from "@/api/generated/@tanstack/react-query.gen";
 import { NameSheet } from "@/components/catalogue/NameSheet";
+import { listSuggestions } from "@/components/catalogue/suggestions";
 import { ListGroup, ListRow, Section, showToast } from "@/components/ui";
 import { useCatalogueCache } from "../hooks/useCatalogueUpdate";
-import { listSuggestions } from "../suggestions";
 
 type AddRequirementSheetProps = { site: Site; isOpen: boolean; onClose(): void };
 

@@ -1,0 +1,79 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { Accreditation, Card, Person } from "@/api/generated/types.gen";
+import { AccreditationBadge } from "@/components/card/AccreditationBadge";
+import { Badge, ListGroup, ListRow, Section } from "@/components/ui";
+import { useDateFormatter } from "@/i18n";
+import { DaysLeftBadge } from "./DaysLeftBadge";
+
+type AccreditationSectionProps = { person: Person; card: Card };
+
+/** The card's accreditations, after those that its site requires and it lacks. */
+export function AccreditationSection({ person, card }: AccreditationSectionProps): ReactElement {
+	const { t } = useTranslation();
+	const { formatDate } = useDateFormatter();
+	const navigation = useNavigation();
+	const isEditable = card.status !== "revoked";
+	const unmetRequirements = isEditable ? card.siteRequirements.filter(({ isMet }) => !isMet) : [];
+
+	function openForm(params: { accreditation?: Accreditation; initialName?: string }): void {
+		navigation.navigate("Accreditation", {
+			membershipId: person.id,
+			fullName: person.fullName,
+			...params,
+		});
+	}
+
+	function describeExpiry({ expiresOn, state }: Accreditation): string {
+		if (expiresOn === null) return t("people.accreditations.noExpiry");
+		const date = formatDate(expiresOn);
+		return t(`people.accreditations.${state === "expired" ? "ended" : "until"}`, { date });
+	}
+
+	const addAction = {
+		label: t("common.add"),
+		"aria-label": t("people.accreditations.add"),
+		onPress: () => openForm({}),
+	};
+
+	return (
+		<Section title={t("common.fields.accreditations")} action={isEditable ? addAction : undefined}>
+			<ListGroup>
+				{unmetRequirements.map(({ name }) => (
+					<ListRow
+						key={name}
+						title={name}
+						subtitle={t("people.accreditations.requiredAt", { site: card.site.name })}
+						trailing={<Badge tone="danger" label={t("people.accreditations.missing")} />}
+						hasChevron
+						onPress={() => openForm({ initialName: name })}
+					/>
+				))}
+				{card.accreditations.map((accreditation) => (
+					<ListRow
+						key={accreditation.id}
+						title={accreditation.name}
+						subtitle={describeExpiry(accreditation)}
+						trailing={<ExpiryBadge accreditation={accreditation} />}
+						hasChevron={isEditable}
+						onPress={isEditable ? () => openForm({ accreditation }) : undefined}
+					/>
+				))}
+				{card.accreditations.length + unmetRequirements.length === 0 && (
+					<ListRow title={t("people.accreditations.none")} />
+				)}
+			</ListGroup>
+		</Section>
+	);
+}
+
+function ExpiryBadge({ accreditation }: { accreditation: Accreditation }): ReactElement | null {
+	const { state, daysLeft } = accreditation;
+	if (state === "valid" || daysLeft === null) return null;
+	return state === "expired" ? (
+		<AccreditationBadge state={state} />
+	) : (
+		<DaysLeftBadge daysLeft={daysLeft} />
+	);
+}

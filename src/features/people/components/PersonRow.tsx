@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { CardSummary, PersonSummary } from "@/api/generated/types.gen";
+import { STATUS_APPEARANCES } from "@/components/card/StatusBadge";
+import { PersonPhoto } from "@/components/photo/PersonPhoto";
+import { Badge, ListRow } from "@/components/ui";
+import { DaysLeftBadge } from "./DaysLeftBadge";
+
+type PersonRowProps = {
+	person: PersonSummary;
+	showsMissingAccreditations: boolean;
+	/** Undefined outside selection mode. */
+	isSelected: boolean | undefined;
+	onPress(): void;
+	onLongPress(): void;
+};
+
+export function PersonRow({
+	person,
+	showsMissingAccreditations,
+	...rowProps
+}: PersonRowProps): ReactElement {
+	const { t } = useTranslation();
+	const { fullName, email, card } = person;
+
+	function getSubtitle(): string {
+		if (!card) return email;
+		if (showsMissingAccreditations && card.missingAccreditations.length > 0) {
+			return t("people.missing", { names: card.missingAccreditations.join(", ") });
+		}
+		return `${card.role.name} · ${card.site.name}`;
+	}
+
+	return (
+		<ListRow
+			{...rowProps}
+			title={fullName}
+			subtitle={getSubtitle()}
+			numberOfLines={1}
+			leading={<PersonPhoto name={fullName} photoPath={card?.photoPath} />}
+			trailing={<CardBadge card={card} />}
+		/>
+	);
+}
+
+function CardBadge({ card }: { card: CardSummary | null }): ReactElement {
+	const { t } = useTranslation();
+	if (!card) return <Badge label={t("people.states.no_card")} />;
+	const { displayStatus, expiryState, daysLeft } = card;
+	if (displayStatus === "active" && expiryState === "expiring")
+		return <DaysLeftBadge daysLeft={daysLeft} />;
+	return (
+		<Badge
+			label={t(`common.status.${displayStatus}`)}
+			tone={STATUS_APPEARANCES[displayStatus].tone}
+		/>
+	);
+}
