@@ -7,7 +7,7 @@ import { captureScreen } from "./captureScreen";
 
 const HOUR_MS = 3_600_000;
 const LONG_NAME =
-	"Maria del Carmen Alexandrina Featherstonehaugh-Montgomery de la Santísima Trinidad Okafor-Whitakersn";
+	"Maria del Carmen Alexandrina Featherstonehaugh-Montgomery de la Santísima Trinidad Okafor-Whittakers";
 
 async function captureDetails(page, name, title = /Card details/) {
 	await pressButton(page, title);

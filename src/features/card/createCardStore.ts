@@ -117,7 +117,8 @@ export function createCardStore(options: CardStoreOptions): CardStore {
 		},
 		applyChange(change) {
 			const { snapshot } = store.getState();
-			if (snapshot) updateCard({ snapshot: applyCardChange(snapshot, change) });
+			const changed = snapshot && applyCardChange(snapshot, change);
+			if (changed !== snapshot) updateCard({ snapshot: changed });
 		},
 	};
 }

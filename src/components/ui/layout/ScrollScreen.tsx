@@ -36,6 +36,8 @@ export function ScrollScreen({
 		<Screen header={header}>
 			<KeyboardAwareScrollView
 				bottomOffset={KEYBOARD_OFFSET}
+				// Lets a hardware keyboard scroll content that has no control.
+				tabIndex={0}
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={[styles.content, !footer && bottomPadding, contentStyle]}
 				refreshControl={

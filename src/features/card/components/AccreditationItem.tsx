@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Accreditation } from "@/api/generated";
 import { AccreditationBadge } from "@/components/card/AccreditationBadge";
-import { LabelledValue, Text } from "@/components/ui";
+import { Columns, LabelledValue, Text } from "@/components/ui";
 import { useDateFormatter } from "@/i18n";
 import { spacing } from "@/theme";
 
@@ -28,7 +28,7 @@ export function AccreditationItem({
 				</View>
 				<AccreditationBadge state={state} />
 			</View>
-			<View style={styles.facts}>
+			<Columns>
 				<LabelledValue
 					label={t("common.fields.expires")}
 					value={expiresOn ? formatDate(expiresOn) : t("card.details.noExpiry")}
@@ -36,7 +36,7 @@ export function AccreditationItem({
 				{number ? (
 					<LabelledValue label={t("card.details.number")} value={number} isMonospace />
 				) : null}
-			</View>
+			</Columns>
 			{notes ? (
 				<Text variant="footnote" color="textSecondary">
 					{notes}
@@ -50,5 +50,4 @@ const styles = StyleSheet.create({
 	item: { gap: spacing.md, padding: spacing.lg },
 	titleRow: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
 	title: { flex: 1, gap: 2 },
-	facts: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xxl, rowGap: spacing.sm },
 });

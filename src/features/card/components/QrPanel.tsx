@@ -55,7 +55,7 @@ export function QrPanel({ code }: { code: QrCodeContent | null }): ReactElement 
 
 const styles = StyleSheet.create({
 	panel: { flexGrow: 1, gap: spacing.sm, padding: spacing.md },
-	compact: { gap: spacing.xs, paddingVertical: 6 },
+	compact: { gap: spacing.xs, paddingVertical: spacing.sm },
 	caption: {
 		flexDirection: "row",
 		alignItems: "center",
