@@ -1,4 +1,4 @@
-import { createSignedInClient } from "../../dev/testing/testApi";
+import { createSignedInClient, fetchCardToken } from "../../dev/testing/testApi";
 import {
 	createNewEmail,
 	enterMailedCode,
@@ -8,7 +8,7 @@ import {
 } from "../support/accounts";
 import { executeSql } from "../support/database";
 import { SMALL_VIEWPORT, test } from "../support/fixtures";
-import { openTab, pressButton, setAirplaneMode } from "../support/phone";
+import { openTab, pressButton, scanCode, setAirplaneMode } from "../support/phone";
 import { captureScreen } from "./captureScreen";
 
 /** Captures the screen once it shows `text`. */
@@ -100,6 +100,19 @@ test("Settings", async ({ openPhone, organisation: { people } }) => {
 	await pressButton(page, "Close");
 	await pressButton(page, "Sign out");
 	await captureWithText(page, "Sign out of Crewmark?", "settings-sign-out");
+});
+
+test("sign-out with an unsent scan", async ({ openPhone, organisation: { people } }) => {
+	const page = await openPhone({ email: people.verifier.email });
+	await openTab(page, "Scan");
+	await page.waitForLoadState("networkidle");
+	await setAirplaneMode(page, true);
+	await scanCode(page, await fetchCardToken(people.holder.cardId));
+	await pressButton(page, "Scan next");
+	await openTab(page, "Settings");
+	await pressButton(page, "Sign out");
+	await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
+	await captureWithText(page, "1 scan hasn’t been sent", "settings-unsent-scans");
 });
 
 test("small screen in French with long names", async ({ openPhone, organisation }) => {

@@ -1,7 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Banner, Button, CodeInput, type CodeInputHandle, showToast, Text } from "@/components/ui";
+import { spacing } from "@/theme";
 import { formatCountdown } from "./formatCountdown";
 import { LockoutBanner } from "./LockoutBanner";
 import { CREDENTIAL_ERROR_CODES, getLockSeconds, isWrongCredential } from "./lockout";
@@ -73,18 +75,24 @@ export function CodeEntry({ delivery, submitLabel, submitCode }: CodeEntryProps)
 				isLoading={isPending}
 				onPress={() => mutate(code)}
 			/>
-			<Button
-				variant="text"
-				size="compact"
-				label={
-					resendDelay.secondsLeft > 0
-						? t("auth.code.resendIn", { time: formatCountdown(resendDelay.secondsLeft) })
-						: t("auth.code.resend")
-				}
-				isDisabled={isLocked || resendDelay.secondsLeft > 0}
-				isLoading={isRequesting}
-				onPress={() => requestCode(delivery.email)}
-			/>
+			{resendDelay.secondsLeft > 0 ? (
+				<Text variant="callout" color="textMuted" align="center" style={styles.resendNote}>
+					{t("auth.code.resendIn", { time: formatCountdown(resendDelay.secondsLeft) })}
+				</Text>
+			) : (
+				<Button
+					variant="text"
+					size="compact"
+					label={t("auth.code.resend")}
+					isDisabled={isLocked}
+					isLoading={isRequesting}
+					onPress={() => requestCode(delivery.email)}
+				/>
+			)}
 		</>
 	);
 }
+
+const styles = StyleSheet.create({
+	resendNote: { paddingVertical: spacing.md, fontVariant: ["tabular-nums"] },
+});

@@ -24,7 +24,8 @@ export function PrivacyScreen(): ReactElement {
 	return (
 		<ScrollScreen header={<StackHeader title={t("settings.privacy.title")} />}>
 			{TOPICS.map(({ key, icon }) => (
-				<Panel key={key}>
+				// Focusable, so that a keyboard can scroll a page that has no control.
+				<Panel key={key} tabIndex={0}>
 					<View style={styles.heading}>
 						<IconTile icon={icon} tone="primary" />
 						<Text variant="headline" role="heading" style={styles.title}>

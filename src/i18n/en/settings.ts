@@ -16,7 +16,7 @@ export const settings = {
 	signOut: {
 		action: "Sign out",
 		title: "Sign out of Crewmark?",
-		message: "Your cards leave this phone until you sign in again, which needs a connection.",
+		message: "Your cards are removed from this phone. You’ll need a connection to sign in again.",
 		anyway: "Sign out anyway",
 		unsentTitle_one: "{{count}} scan hasn’t been sent",
 		unsentTitle_other: "{{count}} scans haven’t been sent",

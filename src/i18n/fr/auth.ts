@@ -15,7 +15,7 @@ export const auth: typeof english = {
 		message: "Saisissez le code à 6 chiffres envoyé à {{email}}.",
 		label: "Code",
 		hint: "Il est valable 10 minutes. Rien reçu ? Vérifiez vos indésirables.",
-		wrong: "Ce code est incorrect ou a expiré. Utilisez celui du dernier e-mail.",
+		wrong: "Ce code est incorrect ou a expiré.",
 		resend: "Envoyer un nouveau code",
 		resendIn: "Nouveau code dans {{time}}",
 		resent: "Nouveau code envoyé.",
