@@ -104,8 +104,7 @@ test("Settings", async ({ openPhone, organisation: { people } }) => {
 
 test("sign-out with an unsent scan", async ({ openPhone, organisation: { people } }) => {
 	const page = await openPhone({ email: people.verifier.email });
-	await openTab(page, "Scan");
-	await page.waitForLoadState("networkidle");
+	await Promise.all([page.waitForResponse("**/revocation-list*"), openTab(page, "Scan")]);
 	await setAirplaneMode(page, true);
 	await scanCode(page, await fetchCardToken(people.holder.cardId));
 	await pressButton(page, "Scan next");
