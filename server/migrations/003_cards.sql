@@ -77,6 +77,7 @@ create table identity_records (
 create unique index identity_records_current_key on identity_records (membership_id)
   where is_current;
 create index on identity_records (membership_id);
+create index on identity_records (site_id);
 
 create table accreditations (
   id uuid primary key default gen_random_uuid(),

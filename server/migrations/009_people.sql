@@ -153,7 +153,21 @@ declare
     select regexp_replace(pattern, '(?<=..@).+', '%') from unnest(patterns) as pattern
     order by length(pattern) desc limit 3);
   other_patterns text[] := array(select unnest(patterns) except select unnest(indexed_patterns));
+  -- The planner assumes that matches are spread evenly, and reads in name order until the page is
+  -- full. A first name's matches lie together, so that would read every name before them.
+  is_match_distant boolean := false;
 begin
+  if indexed_patterns[1] ~ '\w{3}' then
+    is_match_distant := not exists (
+      select from (
+        select s.search_text from person_summaries s
+        where s.org_id = admin_org_id
+          and (after_id is null or (s.sort_name, s.membership_id) > (after_sort_name, after_id))
+        order by s.sort_name, s.membership_id limit row_limit * 40
+      ) as following
+      where search_text like indexed_patterns[1] offset row_limit);
+  end if;
+
   return query
     select s.membership_id, s.sort_name
     from person_summaries s
@@ -167,7 +181,8 @@ begin
       and (indexed_patterns[3] is null or s.search_text like indexed_patterns[3])
       and (other_patterns = '{}' or s.search_text like all (other_patterns))
       and (after_id is null or (s.sort_name, s.membership_id) > (after_sort_name, after_id))
-    order by s.sort_name, s.membership_id
+    -- No index has the order of an expression, which leaves the planner the trigram index.
+    order by case when is_match_distant then s.sort_name || '' else s.sort_name end, s.membership_id
     limit row_limit;
 end $$;
 
