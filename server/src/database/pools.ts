@@ -66,6 +66,8 @@ export function createPools(config: Config, logger: Logger): Pools {
 				...REQUEST_TIMEOUTS,
 				connectionString,
 				max: config.databasePoolSize,
+				// Kept through idle periods: connecting and planning cost many times a scan.
+				min: 1,
 				// Not the pool's `options`: a DATABASE_URL with ?options= would override them.
 				onConnect: (client) => client.query("set role crewmark_request; set jit = off"),
 			},
