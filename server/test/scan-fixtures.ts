@@ -17,19 +17,17 @@ export async function createScanFixture(
 	const holder = await organisation.createHolder(cardColumns);
 
 	const issuedAt = Math.floor(server.clock.now().getTime() / 1000);
-	const token = await signQrToken(
-		{
-			kind: "live",
-			cardId: holder.cardId,
-			organisationId: organisation.id,
-			version: 1,
-			issuedAt,
-			expiresAt: issuedAt + LIVE_TOKEN_LIFETIME_SECONDS,
-			displayName: "Amara Okafor",
-			cardNumber: holder.cardNumber,
-		},
-		server.dependencies.config.signingKeys,
-	);
+	const payload = {
+		kind: "live",
+		cardId: holder.cardId,
+		organisationId: organisation.id,
+		version: 1,
+		issuedAt,
+		expiresAt: issuedAt + LIVE_TOKEN_LIFETIME_SECONDS,
+		displayName: "Amara Okafor",
+		cardNumber: holder.cardNumber,
+	} as const;
+	const token = await signQrToken(payload, server.dependencies.config.signingKeys);
 
 	function updateRow(table: string, id: string, assignment: string) {
 		return queryAsOwner(server, sql`update ${raw(table)} set ${raw(assignment)} where id = ${id}`);
@@ -39,6 +37,7 @@ export async function createScanFixture(
 		organisation,
 		verifier,
 		holder,
+		payload,
 		token,
 		updateRow,
 		updateCard: (assignment: string) => updateRow("identity_records", holder.cardId, assignment),

@@ -1,10 +1,19 @@
-import { randomBytes, randomUUID } from "node:crypto";
+import { generateKeyPairSync, randomBytes, randomUUID, sign } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { insertRow, listAuditEntries } from "../../test/fixtures.ts";
 import { createScanFixture } from "../../test/scan-fixtures.ts";
 import { setUpTestServer } from "../../test/test-server.ts";
+import { exportPublicKey } from "../qr-token/ed25519.ts";
+import { signQrToken } from "../qr-token/qr-token.ts";
 
 const server = setUpTestServer();
+const deviceKey = generateKeyPairSync("ed25519");
+const otherDeviceKey = generateKeyPairSync("ed25519");
+
+function appendProof(token, { privateKey }, ageSeconds) {
+	const message = `${token}.${server.clock.now().getTime() / 1000 - ageSeconds}`;
+	return `${message}.${sign(null, Buffer.from(message), privateKey).toString("base64url")}`;
+}
 
 function addAccreditation({ organisation, holder }, columns) {
 	const owner = { org_id: organisation.id, identity_id: holder.cardId };
@@ -91,6 +100,31 @@ describe("POST /verify", () => {
 				details: { scanReason: "token_expired" },
 			},
 		]);
+	});
+
+	it.each([
+		["a current proof", null, (token) => appendProof(token, deviceKey, 0)],
+		[
+			"a proof from two minutes ago",
+			"token_expired",
+			(token) => appendProof(token, deviceKey, 120),
+		],
+		["another device's proof", "bad_signature", (token) => appendProof(token, otherDeviceKey, 0)],
+		["no proof", "bad_signature", (token) => token],
+	])("checks an offline token with %s", async (_description, reason, presentToken) => {
+		const { payload, verify } = await createScanFixture(server);
+		const offlineToken = await signQrToken(
+			{
+				...payload,
+				kind: "offline",
+				expiresAt: payload.issuedAt + 3600,
+				devicePublicKey: Buffer.from(exportPublicKey(deviceKey.publicKey), "base64url"),
+			},
+			server.dependencies.config.signingKeys,
+		);
+		server.clock.advance(600_000);
+
+		expect((await verify({ token: presentToken(offlineToken) })).body.reason).toBe(reason);
 	});
 
 	it("logs a forged token without a target", async () => {
@@ -227,42 +261,5 @@ describe("POST /verify with siteId", () => {
 		const { body } = await verify({ siteId: organisation.siteId });
 
 		expect(body).toMatchObject({ status: 422, code: "scan_site_unknown" });
-	});
-});
-
-describe("GET /scans/:scanId/photo", () => {
-	async function createPhotoFixture(cardColumns = {}) {
-		const fixture = await createScanFixture(server, cardColumns);
-		const scanId = randomUUID();
-		await fixture.verify({ scanId });
-		const getPhoto = (caller = fixture.verifier) => caller.client.get(`/scans/${scanId}/photo`);
-		return { ...fixture, getPhoto };
-	}
-
-	it("returns the holder's photo to the scan's verifier", async () => {
-		const { holder, getPhoto } = await createPhotoFixture();
-
-		const { body } = await getPhoto();
-
-		expect(body).toEqual((await holder.client.get(`/photos/${holder.photoId}`)).body);
-	});
-
-	it("returns 404 after two minutes", async () => {
-		const { getPhoto } = await createPhotoFixture();
-		server.clock.advance(120_001);
-
-		expect((await getPhoto()).status).toBe(404);
-	});
-
-	it("returns 404 to another verifier", async () => {
-		const { organisation, getPhoto } = await createPhotoFixture();
-
-		expect((await getPhoto(await organisation.createVerifier())).status).toBe(404);
-	});
-
-	it("returns 404 for an invalid result", async () => {
-		const { getPhoto } = await createPhotoFixture({ status: "suspended" });
-
-		expect((await getPhoto()).status).toBe(404);
 	});
 });

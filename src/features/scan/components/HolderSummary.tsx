@@ -11,6 +11,8 @@ import { Avatar, Banner, LabelledValue, Text, useIsLargeText } from "@/component
 import { spacing } from "@/theme";
 
 const MAX_PHOTO_SIZE = 164;
+/** A longer name is set smaller, so that it stays beside the photo. */
+const MAX_LARGE_NAME_LENGTH = 28;
 
 type HolderSummaryProps = { scanId: string; card: ScannedCard };
 
@@ -42,7 +44,9 @@ export function HolderSummary({ scanId, card }: HolderSummaryProps): ReactElemen
 				/>
 				<View style={styles.facts}>
 					<View style={styles.name}>
-						<Text variant="name">{card.fullName}</Text>
+						<Text variant={card.fullName.length > MAX_LARGE_NAME_LENGTH ? "headline" : "name"}>
+							{card.fullName}
+						</Text>
 						<Text variant="callout" color="textSecondary">
 							{card.role.name}
 						</Text>

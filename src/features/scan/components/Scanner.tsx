@@ -9,7 +9,7 @@ import { useStore } from "zustand";
 import { IconButton, Text } from "@/components/ui";
 import { warmUpEd25519 } from "@/domain/ed25519";
 import { useServices } from "@/services/ServicesContext";
-import { createThemedStyles, radii, sizes, spacing } from "@/theme";
+import { createThemedStyles, radii, spacing } from "@/theme";
 import type { ScanSession } from "../createScanSession";
 import { useQueueUpload } from "../hooks/useQueueUpload";
 import { useScanSite } from "../hooks/useScanSite";
@@ -17,6 +17,7 @@ import { useVerifierSnapshot } from "../hooks/useVerifierSnapshot";
 import { ResultSheet } from "./ResultSheet";
 import { SiteSelector } from "./SiteSelector";
 import { SynchronisationStatus } from "./SynchronisationStatus";
+import { usePillStyles } from "./usePillStyles";
 import { Viewfinder } from "./Viewfinder";
 
 const SYNCHRONISATION_INTERVAL_MS = 60_000;
@@ -27,6 +28,7 @@ type ScannerProps = { session: ScanSession; onCameraError(): void };
 export function Scanner({ session, onCameraError }: ScannerProps): ReactElement {
 	const { t } = useTranslation();
 	const styles = useStyles();
+	const pillStyles = usePillStyles();
 	const { top } = useSafeAreaInsets();
 	const { ScannerView } = useServices().camera;
 	const { scan, readCode, dismissScan } = useStore(session);
@@ -67,9 +69,9 @@ export function Scanner({ session, onCameraError }: ScannerProps): ReactElement 
 			</View>
 			<View style={[styles.guide, scan && styles.hidden]} aria-hidden={scan !== null}>
 				<Viewfinder />
-				<View style={styles.hint}>
+				<View style={pillStyles.pill}>
 					<View style={styles.hintDot} />
-					<Text variant="calloutStrong" color="onCameraControl" style={styles.hintText}>
+					<Text variant="calloutStrong" color="onCameraControl" style={pillStyles.label}>
 						{t("scan.hint")}
 					</Text>
 				</View>
@@ -85,16 +87,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
 	controls: { flexDirection: "row", justifyContent: "space-between", gap: spacing.lg },
 	guide: { flex: 1, alignItems: "center", justifyContent: "center", gap: spacing.xxl },
 	hidden: { opacity: 0 },
-	hint: {
-		maxWidth: "100%",
-		flexDirection: "row",
-		alignItems: "center",
-		gap: spacing.sm,
-		minHeight: sizes.compactControl,
-		paddingHorizontal: spacing.lg,
-		borderRadius: radii.pill,
-		backgroundColor: colors.cameraControl,
-	},
 	hintDot: { width: 7, height: 7, borderRadius: radii.pill, backgroundColor: colors.primary },
-	hintText: { flexShrink: 1 },
 }));

@@ -4,8 +4,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Site } from "@/api/generated/types.gen";
 import { Icon, OptionSheet, Text, Touchable } from "@/components/ui";
-import { createThemedStyles, radii, sizes, spacing } from "@/theme";
 import type { ScanSite } from "../hooks/useScanSite";
+import { usePillStyles } from "./usePillStyles";
 
 type SiteSelectorProps = ScanSite & { isOpen: boolean; onOpenChange(isOpen: boolean): void };
 
@@ -19,7 +19,7 @@ export function SiteSelector({
 	onOpenChange,
 }: SiteSelectorProps): ReactElement {
 	const { t } = useTranslation();
-	const styles = useStyles();
+	const styles = usePillStyles();
 
 	function describeRequirements({ requirements }: Site): string {
 		if (requirements.length === 0) return t("scan.site.noRequirements");
@@ -40,10 +40,15 @@ export function SiteSelector({
 			<Touchable
 				aria-label={site ? t("scan.site.button", { site: site.name }) : t("scan.site.none")}
 				onPress={() => onOpenChange(true)}
-				style={styles.button}
+				style={styles.pill}
 			>
 				<Icon icon={MapPin} size={17} color="onCameraControl" />
-				<Text variant="calloutStrong" color="onCameraControl" numberOfLines={1} style={styles.name}>
+				<Text
+					variant="calloutStrong"
+					color="onCameraControl"
+					numberOfLines={1}
+					style={styles.label}
+				>
 					{site?.name ?? t("scan.site.none")}
 				</Text>
 				<Icon icon={ChevronDown} size={17} color="onCameraControl" />
@@ -60,17 +65,3 @@ export function SiteSelector({
 		</>
 	);
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-	button: {
-		flexShrink: 1,
-		flexDirection: "row",
-		alignItems: "center",
-		gap: spacing.sm,
-		minHeight: sizes.compactControl,
-		paddingHorizontal: spacing.lg,
-		borderRadius: radii.pill,
-		backgroundColor: colors.cameraControl,
-	},
-	name: { flexShrink: 1 },
-}));
