@@ -17,7 +17,7 @@ test("organisation settings", async ({ organisation, openPhone }) => {
 	await captureScreen(page, "organisation-time-zone");
 	await page.getByRole("radio", { name: "America/New York" }).click();
 	await page.getByRole("textbox", { name: "Name" }).fill("");
-	await page.getByRole("textbox", { name: "Offline period (hours)" }).fill("200");
+	await page.getByRole("textbox", { name: "Offline period (1–168 hours)" }).fill("200");
 	await pressButton(page, "Save");
 	await captureScreen(page, "organisation-invalid");
 });

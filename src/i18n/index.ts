@@ -8,3 +8,4 @@ export {
 	setLanguage,
 	useLanguage,
 } from "./language";
+export { normaliseText } from "./normaliseText";

@@ -1,11 +1,10 @@
+import { normaliseText } from "@/i18n";
+
 const MAX_SUGGESTION_COUNT = 6;
 
 /** As the server compares names: without case, accents, spaces or hyphens. */
 function getNameKey(name: string): string {
-	return name
-		.normalize("NFD")
-		.replace(/[\u0300-\u036f\s-]/g, "")
-		.toLowerCase();
+	return normaliseText(name).replace(/[\s-]/g, "");
 }
 
 /** The names in use that contain `typedText`, except those in `excludedNames`. */

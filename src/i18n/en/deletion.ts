@@ -25,7 +25,7 @@ export const deletion = {
 		openHeading: "Deletion requested",
 		openIntro:
 			"There is nothing more to do. You will be signed out once your last organisation has erased your data.",
-		dueOn: "Requested {{requestedOn}} · erased by {{dueOn}}",
+		dueOn: "Requested {{requestedOn}}\nErased by {{dueOn}}",
 		notRequested: "Joined after your request",
 		deleted: "Your account has been deleted",
 		lastAdminTitle: "Appoint another administrator",

@@ -5,7 +5,7 @@ export const organisation = {
 	nameHint: "Shown on every card.",
 	timeZone: "Time zone",
 	timeZoneHint: "A card is valid until midnight here on its expiry date.",
-	offlineHours: "Offline period (hours)",
+	offlineHours: "Offline period (1–168 hours)",
 	offlineHoursHint_one:
 		"Cards and scanning keep working for {{count}} hour without a connection. An offline verifier can take that long to learn that a card was revoked.",
 	offlineHoursHint_other:

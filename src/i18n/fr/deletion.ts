@@ -27,7 +27,7 @@ export const deletion: typeof english = {
 		openHeading: "Suppression demandée",
 		openIntro:
 			"Vous n’avez plus rien à faire. Votre session sera fermée lorsque la dernière organisation aura effacé vos données.",
-		dueOn: "Demandée le {{requestedOn}} · effacement au plus tard le {{dueOn}}",
+		dueOn: "Demandée le {{requestedOn}}\nEffacement au plus tard le {{dueOn}}",
 		notRequested: "Rejointe après votre demande",
 		deleted: "Votre compte a été supprimé",
 		lastAdminTitle: "Nommez un autre administrateur",

@@ -7,7 +7,7 @@ export const organisation: typeof english = {
 	nameHint: "Figure sur chaque carte.",
 	timeZone: "Fuseau horaire",
 	timeZoneHint: "Une carte est valable jusqu’à minuit, dans ce fuseau, le jour de son expiration.",
-	offlineHours: "Durée hors ligne (heures)",
+	offlineHours: "Durée hors ligne (1 à 168 heures)",
 	offlineHoursHint_one:
 		"Les cartes et les contrôles fonctionnent {{count}} heure sans connexion. Un contrôleur hors ligne peut mettre autant de temps à apprendre qu’une carte est révoquée.",
 	offlineHoursHint_other:

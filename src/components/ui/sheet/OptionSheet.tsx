@@ -1,6 +1,7 @@
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { normaliseText } from "@/i18n";
 import { SearchField } from "../fields/SearchField";
 import type { IconComponent } from "../Icon";
 import { ListGroup } from "../list/ListGroup";
@@ -47,14 +48,6 @@ export function OptionSheet<Value extends string>({
 			<OptionList {...listProps} onClose={onClose} />
 		</Sheet>
 	);
-}
-
-/** Lowercases `text` and removes its accents. */
-function normaliseText(text: string): string {
-	return text
-		.normalize("NFD")
-		.replace(/[\u0300-\u036f]/g, "")
-		.toLowerCase();
 }
 
 function OptionList<Value extends string>({
