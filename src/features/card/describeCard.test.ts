@@ -21,7 +21,7 @@ describe("describeCardExpiry", () => {
 
 describe("describeAccreditations", () => {
 	it.each([
-		["No accreditations recorded", {}],
+		["No accreditations", {}],
 		["1 accreditation · 1 expires in 12 days", { accreditations: [expiring] }],
 		["2 accreditations · 2 expire within 30 days", { accreditations: [expiring, expiring] }],
 		[
@@ -29,7 +29,7 @@ describe("describeAccreditations", () => {
 			{ accreditations: [createAccreditation({ state: "expired" })] },
 		],
 		[
-			"No accreditations recorded · 1 missing for your site",
+			"No accreditations · 1 missing for your site",
 			{ siteRequirements: [{ name: "Confined spaces", isMet: false }] },
 		],
 	])("returns %s", (expectedText, fields) => {

@@ -6,7 +6,10 @@ export const card = {
 		title: "No card issued yet",
 		message: "It appears here as soon as an administrator of {{organisation}} issues it.",
 	},
-	loadError: "Couldn’t load your card",
+	loadError: {
+		title: "Couldn’t load your card",
+		message: "The server has a problem. Try again in a moment.",
+	},
 	offlineBanner: "Offline – verified as of {{time}}",
 	hidden: {
 		title: "Connect to refresh your card",
@@ -48,7 +51,7 @@ export const card = {
 		several: "{{total}} expire within 30 days",
 	},
 	summary: {
-		none: "No accreditations recorded",
+		none: "No accreditations",
 		accreditations_one: "{{count}} accreditation",
 		accreditations_other: "{{count}} accreditations",
 		expired_one: "{{count}} expired",

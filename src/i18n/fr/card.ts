@@ -8,7 +8,10 @@ export const card: typeof english = {
 		title: "Aucune carte émise pour l’instant",
 		message: "Elle apparaîtra ici dès qu’un administrateur de {{organisation}} l’aura émise.",
 	},
-	loadError: "Impossible de charger votre carte",
+	loadError: {
+		title: "Impossible de charger votre carte",
+		message: "Le serveur rencontre un problème. Réessayez dans un instant.",
+	},
 	offlineBanner: "Hors ligne – dernière vérification : {{time}}",
 	hidden: {
 		title: "Connectez-vous à Internet pour actualiser votre carte",
@@ -51,7 +54,7 @@ export const card: typeof english = {
 		several: "{{total}} expirent sous 30 jours",
 	},
 	summary: {
-		none: "Aucune habilitation enregistrée",
+		none: "Aucune habilitation",
 		accreditations_one: "{{count}} habilitation",
 		accreditations_other: "{{count}} habilitations",
 		expired_one: "{{count}} expirée",

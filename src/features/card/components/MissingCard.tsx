@@ -20,7 +20,14 @@ export function MissingCard({ view }: { view: MissingCardView }): ReactElement {
 		case "loading":
 			return <CardSkeleton />;
 		case "error":
-			return <ErrorState title={t("card.loadError")} isRetrying={isRetrying} onRetry={retryLoad} />;
+			return (
+				<ErrorState
+					title={t("card.loadError.title")}
+					message={t("card.loadError.message")}
+					isRetrying={isRetrying}
+					onRetry={retryLoad}
+				/>
+			);
 		case "notIssued":
 			return (
 				<EmptyState
