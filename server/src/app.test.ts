@@ -1,5 +1,6 @@
 import { once } from "node:events";
 import { request as sendHttpRequest } from "node:http";
+import { gzipSync } from "node:zlib";
 import supertest from "supertest";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { createEmail, createUserWithPassword, receiveCode } from "../test/accounts.ts";
@@ -40,6 +41,27 @@ describe("an error", () => {
 		const { body } = await server.client.post("/auth/login").send({ email: "a".repeat(65_536) });
 
 		expect(body).toMatchObject({ status: 413, code: "payload_too_large" });
+	});
+
+	it("is sent before an oversized body has arrived", async () => {
+		const headers = { "Content-Type": "application/json", "Content-Length": 10 ** 9 };
+		const request = sendHttpRequest(`${server.url}/auth/login`, { method: "POST", headers });
+
+		request.flushHeaders();
+		const [response] = await once(request, "response");
+		request.destroy();
+
+		expect(response.statusCode).toBe(413);
+	});
+
+	it("is payload_too_large for a small body that decompresses past the limit", async () => {
+		const response = await fetch(`${server.url}/auth/login`, {
+			method: "POST",
+			headers: { "Content-Type": "application/json", "Content-Encoding": "gzip" },
+			body: gzipSync(Buffer.alloc(10_000_000)),
+		});
+
+		expect((await response.json()).code).toBe("payload_too_large");
 	});
 
 	it("hides the cause of a 500 from the client and logs it", async () => {

@@ -100,3 +100,7 @@ export function createValidationError(...errors: FieldError[]): ApiError {
 	const detail = errors.map(({ field, message }) => `${field}: ${message}`).join("; ");
 	return new ApiError("validation_failed", detail, { errors });
 }
+
+export function createTooLargeError(maxBytes: number): ApiError {
+	return new ApiError("payload_too_large", `The request body exceeds ${maxBytes} bytes`);
+}

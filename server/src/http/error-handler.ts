@@ -2,7 +2,7 @@ import { STATUS_CODES } from "node:http";
 import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
 import { isDatabaseUnavailable } from "../database/availability.ts";
-import { ApiError, type Problem, STATUS_BY_ERROR_CODE } from "./api-error.ts";
+import { ApiError, createTooLargeError, type Problem, STATUS_BY_ERROR_CODE } from "./api-error.ts";
 
 const UNAVAILABLE_RETRY_SECONDS = 2;
 
@@ -14,9 +14,7 @@ interface FrameworkError extends Error {
 
 function convertToApiError(error: FrameworkError): ApiError {
 	if (error instanceof ApiError) return error;
-	if (error.status === 413) {
-		return new ApiError("payload_too_large", `The request body exceeds ${error.limit} bytes`);
-	}
+	if (error.status === 413) return createTooLargeError(error.limit ?? 0);
 	if (error.status === 415) return new ApiError("unsupported_media_type", error.message);
 	// Not error.message: a JSON syntax error quotes the body, which may hold a password.
 	if (error.status === 400) {

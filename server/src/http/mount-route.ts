@@ -2,6 +2,7 @@ import { promisify } from "node:util";
 import express, { type Express, type Request, type Response } from "express";
 import { z } from "zod";
 import type { Dependencies } from "../dependencies.ts";
+import { createTooLargeError } from "./api-error.ts";
 import { createConcurrencyLimit } from "./concurrency-limit.ts";
 import { isRawBody } from "./input.ts";
 import type { Route } from "./route.ts";
@@ -12,11 +13,15 @@ type BodyReader = (request: Request, response: Response) => Promise<void>;
 
 function createBodyReader({ body, maxJsonBytes = DEFAULT_MAX_JSON_BYTES }: Route): BodyReader {
 	if (body === undefined) return async () => {};
-	return promisify(
-		isRawBody(body)
-			? express.raw({ type: body.contentTypes, limit: body.maxBytes })
-			: express.json({ limit: maxJsonBytes }),
+	const limit = isRawBody(body) ? body.maxBytes : maxJsonBytes;
+	const parseBody = promisify(
+		isRawBody(body) ? express.raw({ type: body.contentTypes, limit }) : express.json({ limit }),
 	);
+	return (request, response) => {
+		// body-parser reports an oversized body only once all of it has arrived.
+		if (Number(request.headers["content-length"]) > limit) throw createTooLargeError(limit);
+		return parseBody(request, response);
+	};
 }
 
 export function mountRoute(app: Express, route: Route, dependencies: Dependencies): void {

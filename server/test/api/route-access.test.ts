@@ -40,7 +40,6 @@ function listPrivateValues() {
 			photoId,
 		]),
 		...Object.values(data.invitation),
-		data.accreditationId,
 		data.deletionRequestId,
 		data.adminInvitation.id,
 		data.organisation.inviteCode,
@@ -134,7 +133,16 @@ describe("as another organisation's admin", () => {
 	function listOrganisationValues() {
 		const { id, name, siteId, roleId } = data.organisation;
 		const { cardId, fullName } = data.holder;
-		return [...listPrivateValues(), id, name, siteId, roleId, cardId, fullName];
+		return [
+			...listPrivateValues(),
+			id,
+			name,
+			siteId,
+			roleId,
+			cardId,
+			fullName,
+			data.accreditationId,
+		];
 	}
 
 	it.each(privateOperations)("$operationId leaks and changes nothing", async (operation) => {
