@@ -3,7 +3,7 @@ import { normaliseText } from "@/i18n";
 const MAX_SUGGESTION_COUNT = 6;
 
 /** As the server compares names: without case, accents, spaces or hyphens. */
-function getNameKey(name: string): string {
+export function getNameKey(name: string): string {
 	return normaliseText(name).replace(/[\s-]/g, "");
 }
 

@@ -63,6 +63,8 @@ export function ApproveRequestScreen({
 		// The form keeps the card's values while hasCard is false; the schema then ignores them.
 		...getValidationOptions(approvalFormSchema as z.ZodType<unknown, ApprovalValues>),
 		defaultValues: getInitialValues(request),
+		// The field with the error can be scrolled out of view.
+		onSubmitInvalid: () => showToast({ tone: "danger", message: t("errors.validation_failed") }),
 		async onSubmit({ value: { fullName, appRole, hasCard, ...card } }): Promise<void> {
 			const body = { fullName, appRole, card: hasCard ? card : undefined };
 			await approval.mutateAsync({ path: { id: request.id }, body });

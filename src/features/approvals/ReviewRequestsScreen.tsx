@@ -7,6 +7,7 @@ import { View } from "react-native";
 import { useApiClient } from "@/api/ApiClientContext";
 import { approveRequestsMutation } from "@/api/generated/@tanstack/react-query.gen";
 import {
+	Banner,
 	Button,
 	Columns,
 	EmptyState,
@@ -15,7 +16,6 @@ import {
 	SelectionBar,
 	StackHeader,
 	showToast,
-	Text,
 } from "@/components/ui";
 import { PhotoTile } from "./components/PhotoTile";
 import { useApprovalRequests, useRemoveRequests } from "./hooks/useApprovals";
@@ -82,30 +82,25 @@ export function ReviewRequestsScreen(): ReactElement {
 		approval.mutate({ body: { requests: reviewed } });
 	}
 
-	const hasCandidates = candidates.length > 0;
-	const selectAllButton = hasCandidates && (
-		<Button
-			variant="secondary"
-			size="pill"
-			label={t("people.bulk.selectAll")}
-			onPress={() => selectPhotos(candidates.map(({ photoId }) => photoId))}
+	const selectAllBanner = candidates.length > 0 && (
+		<Banner
+			tone="primary"
+			message={t("approvals.review.hint")}
+			action={{
+				label: t("people.bulk.selectAll"),
+				onPress: () => selectPhotos(candidates.map(({ photoId }) => photoId)),
+			}}
 		/>
 	);
 
 	return (
-		<Screen header={<StackHeader title={t("approvals.review.title")} actions={selectAllButton} />}>
+		<Screen header={<StackHeader title={t("approvals.review.title")} />}>
 			<PagedList
 				layout="spaced"
 				query={{ ...query, isPending: query.isPending || isSearching }}
 				items={splitIntoRows(candidates)}
 				hasSelectionBar
-				header={
-					hasCandidates && (
-						<Text variant="footnote" color="textSecondary">
-							{t("approvals.review.hint")}
-						</Text>
-					)
-				}
+				header={selectAllBanner}
 				getKey={(row) => row.map(({ photoId }) => photoId).join()}
 				renderItem={(row) => (
 					<Columns>

@@ -11,6 +11,7 @@ import { createInvitationMutation } from "@/api/generated/@tanstack/react-query.
 import { zNewInvitation } from "@/api/generated/zod.gen";
 import { CARD_FIELD_NAMES, CardFieldGroup } from "@/components/card/CardFieldGroup";
 import { getCardFieldValues } from "@/components/card/cardFieldValues";
+import { fullNameSchema } from "@/components/card/fieldSchemas";
 import {
 	getValidationOptions,
 	ScrollScreen,
@@ -24,7 +25,7 @@ import {
 
 const invitationSchema = zNewInvitation.extend({
 	email: z.string().trim().pipe(zNewInvitation.shape.email),
-	fullName: z.string().trim().pipe(zNewInvitation.shape.fullName),
+	fullName: fullNameSchema,
 });
 
 export function InvitePersonScreen(): ReactElement {

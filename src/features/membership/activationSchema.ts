@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { zMembershipRequest } from "@/api/generated/zod.gen";
+import { fullNameSchema } from "@/components/card/fieldSchemas";
 
 /** Applies the server's limits to the text as the server will store it. */
 export const activationSchema = z.object({
@@ -7,5 +8,5 @@ export const activationSchema = z.object({
 		.string()
 		.overwrite((text) => text.replace(/[^a-z0-9]/gi, "").toUpperCase())
 		.pipe(zMembershipRequest.shape.inviteCode),
-	fullName: z.string().trim().normalize("NFC").pipe(zMembershipRequest.shape.fullName),
+	fullName: fullNameSchema,
 });

@@ -28,7 +28,7 @@ export const approvals = {
 		open: "Review photos in bulk",
 		openHint: "Approve the requests that have every card detail",
 		title: "Review photos",
-		hint: "Select each photo that clearly shows the person. They join as holders.",
+		hint: "Select the clear photos. These people join as holders.",
 		until: "Until {{date}}",
 		approve_one: "Approve {{count}} request",
 		approve_other: "Approve {{count}} requests",

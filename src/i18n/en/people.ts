@@ -4,6 +4,8 @@ export const people = {
 	importRoster: "Import a roster",
 	daysLeft_one: "{{count}} day left",
 	daysLeft_other: "{{count}} days left",
+	days_one: "{{count}} day",
+	days_other: "{{count}} days",
 	lastDay: "Last day",
 	missing: "Missing: {{names}}",
 	menu: {

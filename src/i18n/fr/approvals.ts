@@ -31,7 +31,7 @@ export const approvals: typeof english = {
 		open: "Vérifier les photos en lot",
 		openHint: "Approuvez les demandes dont la carte est complète",
 		title: "Vérifier les photos",
-		hint: "Sélectionnez chaque photo qui montre clairement la personne. Elle rejoindra l’organisation comme titulaire.",
+		hint: "Choisissez les photos nettes. Ces personnes deviendront titulaires.",
 		until: "Jusqu’au {{date}}",
 		approve_one: "Approuver {{count}} demande",
 		approve_other: "Approuver {{count}} demandes",

@@ -1,11 +1,13 @@
 import type { people as english } from "../en/people";
 
 export const people: typeof english = {
-	searchPlaceholder: "Nom, e-mail ou numéro de carte",
+	searchPlaceholder: "Nom, e-mail ou n° de carte",
 	invite: "Inviter une personne",
 	importRoster: "Importer une liste",
-	daysLeft_one: "Encore {{count}} jour",
-	daysLeft_other: "Encore {{count}} jours",
+	daysLeft_one: "Encore {{count}} j",
+	daysLeft_other: "Encore {{count}} j",
+	days_one: "{{count}} jour",
+	days_other: "{{count}} jours",
 	lastDay: "Dernier jour",
 	missing: "Manque : {{names}}",
 	menu: {

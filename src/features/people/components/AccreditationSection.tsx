@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Accreditation, Card, Person } from "@/api/generated/types.gen";
 import { AccreditationBadge } from "@/components/card/AccreditationBadge";
+import { getNameKey } from "@/components/catalogue/suggestions";
 import { Badge, ListGroup, ListRow, Section } from "@/components/ui";
 import { useDateFormatter } from "@/i18n";
 import { DaysLeftBadge } from "./DaysLeftBadge";
@@ -15,7 +16,11 @@ export function AccreditationSection({ person, card }: AccreditationSectionProps
 	const { formatDate } = useDateFormatter();
 	const navigation = useNavigation();
 	const isEditable = card.status !== "revoked";
-	const unmetRequirements = isEditable ? card.siteRequirements.filter(({ isMet }) => !isMet) : [];
+	const heldKeys = card.accreditations.map(({ name }) => getNameKey(name));
+	// An expired one is not repeated here: it has a row of its own.
+	const absentRequirements = card.siteRequirements.filter(
+		({ name, isMet }) => isEditable && !isMet && !heldKeys.includes(getNameKey(name)),
+	);
 
 	function openForm(params: { accreditation?: Accreditation; initialName?: string }): void {
 		navigation.navigate("Accreditation", {
@@ -40,7 +45,7 @@ export function AccreditationSection({ person, card }: AccreditationSectionProps
 	return (
 		<Section title={t("common.fields.accreditations")} action={isEditable ? addAction : undefined}>
 			<ListGroup>
-				{unmetRequirements.map(({ name }) => (
+				{absentRequirements.map(({ name }) => (
 					<ListRow
 						key={name}
 						title={name}
@@ -60,7 +65,7 @@ export function AccreditationSection({ person, card }: AccreditationSectionProps
 						onPress={isEditable ? () => openForm({ accreditation }) : undefined}
 					/>
 				))}
-				{card.accreditations.length + unmetRequirements.length === 0 && (
+				{card.accreditations.length + absentRequirements.length === 0 && (
 					<ListRow title={t("people.accreditations.none")} />
 				)}
 			</ListGroup>

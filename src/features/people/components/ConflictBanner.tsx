@@ -1,4 +1,3 @@
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Person } from "@/api/generated/types.gen";
@@ -6,10 +5,10 @@ import { Banner, useAnnouncement } from "@/components/ui";
 import { useDateFormatter } from "@/i18n";
 import type { PersonField } from "../personValues";
 
-type ConflictBannerProps = { person: Person; fields: PersonField[] };
+type ConflictBannerProps = { person: Person; fields: PersonField[]; onDismiss(): void };
 
 /** Lists what someone else changed, so that the admin can decide before saving again. */
-export function ConflictBanner({ person, fields }: ConflictBannerProps): ReactElement {
+export function ConflictBanner({ person, fields, onDismiss }: ConflictBannerProps): ReactElement {
 	const { t } = useTranslation();
 	const { formatDate } = useDateFormatter();
 	const { fullName, card } = person;
@@ -38,7 +37,7 @@ export function ConflictBanner({ person, fields }: ConflictBannerProps): ReactEl
 	return (
 		<Banner
 			tone="warning"
-			icon={TriangleAlert}
+			action={{ label: t("common.dismiss"), onPress: onDismiss }}
 			title={title}
 			message={[...lines, t("people.editor.conflict.message")].join("\n")}
 		/>

@@ -32,7 +32,10 @@ export function PersonEditor({
 	onRefresh,
 }: PersonEditorProps): ReactElement {
 	const { t } = useTranslation();
-	const { form, hasChanges, conflictFields, discardSheet } = usePersonForm(profile, person);
+	const { form, hasChanges, conflictFields, dismissConflict, discardSheet } = usePersonForm(
+		profile,
+		person,
+	);
 	const isUploadingPhoto = useIsUploadingPhoto();
 	const isCardEditable = hasEditableCard(profile);
 	const { card } = profile;
@@ -48,7 +51,9 @@ export function PersonEditor({
 				/>
 			}
 		>
-			{person && conflictFields && <ConflictBanner person={person} fields={conflictFields} />}
+			{person && conflictFields && (
+				<ConflictBanner person={person} fields={conflictFields} onDismiss={dismissConflict} />
+			)}
 		</StackHeader>
 	);
 

@@ -48,7 +48,7 @@ function CardBadge({ card }: { card: CardSummary | null }): ReactElement {
 	if (!card) return <Badge label={t("people.states.no_card")} />;
 	const { displayStatus, expiryState, daysLeft } = card;
 	if (displayStatus === "active" && expiryState === "expiring")
-		return <DaysLeftBadge daysLeft={daysLeft} />;
+		return <DaysLeftBadge daysLeft={daysLeft} isCompact />;
 	return (
 		<Badge
 			label={t(`common.status.${displayStatus}`)}

@@ -52,6 +52,8 @@ export function usePersonForm(profile: Person | PersonSummary, person: Person | 
 	const form = useAppForm({
 		...getValidationOptions(typedFieldsSchema),
 		defaultValues: base.values,
+		// The field with the error can be scrolled out of view.
+		onSubmitInvalid: () => showToast({ tone: "danger", message: t("errors.validation_failed") }),
 		async onSubmit({ value }): Promise<void> {
 			if (!base.person) return;
 			const edits = getEdits(base.values, value);
@@ -68,6 +70,7 @@ export function usePersonForm(profile: Person | PersonSummary, person: Person | 
 
 	const save = useMutation({
 		...updatePersonMutation({ client }),
+		meta: { handledCodes: ["person_changed"] },
 		onSuccess(savedPerson) {
 			const values = getPersonValues(savedPerson);
 			form.reset(values);
@@ -103,5 +106,11 @@ export function usePersonForm(profile: Person | PersonSummary, person: Person | 
 		if (person) rebaseEdits(person);
 	}, [person]);
 
-	return { form, hasChanges, conflictFields, discardSheet };
+	return {
+		form,
+		hasChanges,
+		conflictFields,
+		dismissConflict: () => setConflictFields(null),
+		discardSheet,
+	};
 }
