@@ -13,3 +13,7 @@ jest.mock(
 require("react-native-reanimated").setUpTests();
 
 globalThis.WebSocket = require("ws");
+
+// Loading a test file can block the event loop past the server's keep-alive timeout, and the next
+// request would then reuse a closed socket.
+require("node:http").globalAgent.keepAlive = false;
