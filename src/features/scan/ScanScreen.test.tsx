@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import { renderSignedInApp } from "@/test/renderApp";
+import { openTab } from "@/test/userActions";
 import type { SeededOrganisation } from "../../../dev/seed/types";
 import { createSeededOrganisation, fetchCardToken } from "../../../dev/testing/testApi";
 
@@ -8,10 +9,6 @@ let people: SeededOrganisation["people"];
 beforeAll(async () => {
 	({ people } = await createSeededOrganisation());
 });
-
-async function openTab(name) {
-	await fireEvent.press(await screen.findByLabelText(new RegExp(`^${name}(,|$)`)));
-}
 
 async function openScan(options?) {
 	const { services } = await renderSignedInApp(people.verifier.email, options);
