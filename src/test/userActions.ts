@@ -13,7 +13,9 @@ export async function fillField(label: string, text: string) {
 }
 
 export async function openTab(title: string) {
-	await fireEvent.press(await screen.findByLabelText(new RegExp(`^${title}(,|$)`)));
+	// A tab is a button named "Scan, tab, 2 of 3" on iOS, and a tab named by its text on Android.
+	const name = new RegExp(`^${title}(,|$)`);
+	await fireEvent.press(await screen.findByRole(/^(tab|button)$/, { name }));
 }
 
 /** Sends a layout event to each scroll view, and to each of its cells that listens for one. */
