@@ -17,27 +17,17 @@ interface VerifyCardRow extends CallerRow {
 		| { error: keyof typeof ERROR_DETAILS };
 }
 
+/** An element of the `scans` parameter of the database function verify_cards(). */
 interface CheckedScan extends AccessClaims, Omit<VerifyRequest, "token"> {
 	checkedAt: string;
 	tokenReason: QrTokenVerification["reason"];
 	cardId: string | undefined;
-	version: number | undefined;
+	tokenVersion: number | undefined;
 }
 
-// In scanId order, so that two batches which repeat each other's scanIds cannot deadlock.
 const verifyCard = createBatchedQuery<CheckedScan, VerifyCardRow>(
-	"verify_card",
-	`
-		select index, membership_id, membership_state, app_role, outcome
-		from (
-			select * from json_to_recordset($1) as scan (
-				index int, "userId" uuid, "sessionId" uuid, "organisationId" uuid,
-				"checkedAt" timestamptz, "scanId" uuid, "siteId" uuid, "tokenReason" text,
-				"cardId" uuid, version bigint)
-			order by "scanId"
-		) as scan
-		cross join verify_card("userId", "sessionId", "organisationId", "checkedAt", "scanId",
-			"siteId", "tokenReason", "cardId", version)`,
+	"verify_cards",
+	"select index, membership_id, membership_state, app_role, outcome from verify_cards($1)",
 );
 
 /** Checks the token here and the card in one database call, which also authorises and logs. */
@@ -62,7 +52,7 @@ export async function verifyScan(
 		siteId,
 		tokenReason,
 		cardId: payload?.cardId,
-		version: payload?.version,
+		tokenVersion: payload?.version,
 	});
 	assertAccess(row, "verifier");
 
