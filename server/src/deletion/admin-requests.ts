@@ -4,7 +4,7 @@ import { executeStatement, queryOptionalRow, queryRow, queryRows } from "../data
 import type { Transaction } from "../database/transaction.ts";
 import { ApiError } from "../http/api-error.ts";
 import { createPage, decodeCursor, type PageQuery } from "../http/paging.ts";
-import { assertOtherAdmin, lockAdmins } from "../people/access.ts";
+import { assertOtherAdmin, lockAdmins } from "../people/admins.ts";
 import {
 	type DeletionRequest,
 	type DeletionRequestPage,
@@ -47,7 +47,7 @@ export async function completeDeletionRequest(
 	caller: MemberCaller,
 	requestId: string,
 ): Promise<void> {
-	const adminIds = await lockAdmins(transaction, caller);
+	const admins = await lockAdmins(transaction, caller);
 	const request = await queryOptionalRow<{ membershipId: string }>(
 		transaction,
 		sql`
@@ -55,6 +55,6 @@ export async function completeDeletionRequest(
 			where org_id = ${caller.organisationId} and id = ${requestId} and state = 'open'`,
 	);
 	if (!request) throw new ApiError("not_found", `No open deletion request has id ${requestId}`);
-	assertOtherAdmin(adminIds, request.membershipId);
+	assertOtherAdmin(admins, request.membershipId);
 	await executeStatement(transaction, sql`select complete_deletion_request(${requestId})`);
 }

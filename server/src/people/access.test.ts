@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import sql from "sql-template-tag";
 import { describe, expect, it } from "vitest";
 import { listAuditEntries, queryAsOwner } from "../../test/fixtures.ts";
+import { interleaveTransaction } from "../../test/locks.ts";
 import { createAdministeredOrganisation } from "../../test/people-fixtures.ts";
 import { setUpTestServer } from "../../test/test-server.ts";
 
@@ -38,6 +39,13 @@ describe("PUT /people/:id/app-role", () => {
 			status: 409,
 			code: "last_admin",
 		});
+	});
+
+	it("does not demote an admin whose only colleague has requested deletion", async () => {
+		const { admin, createAdmin } = await createAdministeredOrganisation(server);
+		await (await createAdmin()).client.post("/deletion-requests");
+
+		expect((await changeAppRole(admin, admin, "holder")).body.code).toBe("last_admin");
 	});
 
 	it("leaves one admin when two demote each other at once", async () => {
@@ -124,6 +132,19 @@ describe("POST /people/:id/sign-out", () => {
 		await admin.client.post(`/people/${holder.membershipId}/sign-out`);
 
 		expect((await holder.client.get("/card/qr")).status).toBe(401);
+	});
+
+	it("does not deadlock with the person's own revocation of a session", async () => {
+		const { admin, createHolder } = await createAdministeredOrganisation(server);
+		const { membershipId, userId, sessionId } = await createHolder();
+
+		const response = await interleaveTransaction(server, {
+			lockingStatement: sql`select from sessions where id = ${sessionId} for update`,
+			sendRequest: () => admin.client.post(`/people/${membershipId}/sign-out`),
+			concurrentStatement: sql`select revoke_sessions(${userId}, ${[sessionId]})`,
+		});
+
+		expect(response.status).toBe(200);
 	});
 
 	it("invalidates the QR token that the phone already shows", async () => {

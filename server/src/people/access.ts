@@ -1,38 +1,10 @@
 import sql from "sql-template-tag";
 import { recordAuditEntry } from "../audit/record.ts";
 import type { AppRole, MemberCaller } from "../auth/authorisation.ts";
-import { executeStatement, queryRows } from "../database/query.ts";
+import { executeStatement } from "../database/query.ts";
 import type { Transaction } from "../database/transaction.ts";
-import { ApiError } from "../http/api-error.ts";
-import { deleteProposals, lockApprovedPerson } from "./queries.ts";
-
-/** Returns the admins' membership ids, which no demotion or removal changes until the commit. */
-export async function lockAdmins(
-	transaction: Transaction,
-	caller: MemberCaller,
-): Promise<string[]> {
-	await executeStatement(
-		transaction,
-		sql`select pg_advisory_xact_lock(hashtext('admins'), hashtext(${caller.organisationId}))`,
-	);
-	const rows = await queryRows<{ id: string }>(
-		transaction,
-		sql`
-			select id from memberships
-			where org_id = ${caller.organisationId} and state = 'approved' and app_role = 'admin'`,
-	);
-	const adminIds = rows.map((row) => row.id);
-	if (!adminIds.includes(caller.membershipId)) {
-		throw new ApiError("forbidden", "A concurrent request ended the caller's appRole admin");
-	}
-	return adminIds;
-}
-
-export function assertOtherAdmin(adminIds: string[], id: string): void {
-	if (adminIds.every((adminId) => adminId === id)) {
-		throw new ApiError("last_admin", `Membership ${id} is the organisation's only admin`);
-	}
-}
+import { assertOtherAdmin, lockAdmins } from "./admins.ts";
+import { deleteProposals, getApprovedPerson, lockApprovedPerson } from "./queries.ts";
 
 export async function changeAppRole(
 	transaction: Transaction,
@@ -40,10 +12,10 @@ export async function changeAppRole(
 	id: string,
 	appRole: AppRole,
 ): Promise<void> {
-	const adminIds = await lockAdmins(transaction, caller);
+	const admins = await lockAdmins(transaction, caller);
 	const person = await lockApprovedPerson(transaction, caller, id);
 	if (person.appRole === appRole) return;
-	assertOtherAdmin(adminIds, id);
+	assertOtherAdmin(admins, id);
 
 	await recordAuditEntry(transaction, caller, {
 		action: "membership.change_app_role",
@@ -63,9 +35,9 @@ export async function removePerson(
 	id: string,
 	reason: string,
 ): Promise<void> {
-	const adminIds = await lockAdmins(transaction, caller);
+	const admins = await lockAdmins(transaction, caller);
 	await lockApprovedPerson(transaction, caller, id);
-	assertOtherAdmin(adminIds, id);
+	assertOtherAdmin(admins, id);
 
 	await deleteProposals(transaction, [id]);
 	await recordAuditEntry(transaction, caller, {
@@ -86,7 +58,8 @@ export async function signOutPerson(
 	caller: MemberCaller,
 	id: string,
 ): Promise<void> {
-	await lockApprovedPerson(transaction, caller, id);
+	// Not lockApprovedPerson: every revocation locks the sessions first and the cards second.
+	await getApprovedPerson(transaction, caller, id);
 	await recordAuditEntry(transaction, caller, {
 		action: "membership.sign_out",
 		target: { type: "person", id },

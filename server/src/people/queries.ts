@@ -45,6 +45,18 @@ export async function getPerson(
 	return person;
 }
 
+export async function getApprovedPerson(
+	transaction: Transaction,
+	caller: MemberCaller,
+	id: string,
+): Promise<Person> {
+	const person = await getPerson(transaction, caller, id);
+	if (person.state !== "approved") {
+		throw new ApiError("person_not_approved", `Membership ${id} is ${person.state}, not approved`);
+	}
+	return person;
+}
+
 /** Locks memberships, then their cards, in id order: concurrent writes queue without a deadlock. */
 export async function lockPeople(
 	transaction: Transaction,
@@ -73,11 +85,7 @@ export async function lockApprovedPerson(
 	id: string,
 ): Promise<Person> {
 	await lockPeople(transaction, caller, [id]);
-	const person = await getPerson(transaction, caller, id);
-	if (person.state !== "approved") {
-		throw new ApiError("person_not_approved", `Membership ${id} is ${person.state}, not approved`);
-	}
-	return person;
+	return getApprovedPerson(transaction, caller, id);
 }
 
 /** Throws unless `person` has a card that is not revoked. */
