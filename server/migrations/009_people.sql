@@ -83,6 +83,10 @@ begin
     when 'memberships' then
       perform refresh_person_summaries(array(select id from changed_rows));
     when 'identity_records' then
+      if tg_op = 'UPDATE' then
+        -- A concurrent change of requirements still sees a moved card at its previous site.
+        perform from sites where id in (select site_id from previous_rows) for share;
+      end if;
       perform refresh_person_summaries(array(select membership_id from changed_rows));
       perform refresh_site_clearances(array(select id from changed_rows));
     when 'accreditations' then
@@ -104,7 +108,8 @@ create trigger refresh_people_on_update after update on memberships
 create trigger refresh_people_on_insert after insert on identity_records
   referencing new table as changed_rows execute function refresh_people_tables();
 create trigger refresh_people_on_update after update on identity_records
-  referencing new table as changed_rows execute function refresh_people_tables();
+  referencing old table as previous_rows new table as changed_rows
+  execute function refresh_people_tables();
 create trigger refresh_people_on_insert after insert on accreditations
   referencing new table as changed_rows execute function refresh_people_tables();
 create trigger refresh_people_on_update after update on accreditations

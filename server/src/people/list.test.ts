@@ -1,6 +1,7 @@
 import sql from "sql-template-tag";
 import { beforeAll, describe, expect, it } from "vitest";
 import { insertRow, queryAsOwner } from "../../test/fixtures.ts";
+import { interleaveTransaction } from "../../test/locks.ts";
 import { createAdministeredOrganisation } from "../../test/people-fixtures.ts";
 import { setUpTestServer } from "../../test/test-server.ts";
 
@@ -142,6 +143,21 @@ describe("GET /people?state=missing_accreditation", () => {
 		await organisation.admin.client.delete(`${path}/${accreditation.id}`);
 
 		expect(await listMissing()).toEqual(["Amara Okafor"]);
+	});
+
+	it("omits a person who leaves a site while it gains a requirement", async () => {
+		const organisation = await createAdministeredOrganisation(server);
+		const { cardId } = await organisation.createHolder();
+		const otherSite = await insertRow(server, "sites", { org_id: organisation.id, name: "Quay" });
+		const path = `/sites/${organisation.siteId}/requirements`;
+
+		await interleaveTransaction(server, {
+			lockingStatement: sql`
+				update identity_records set site_id = ${otherSite.id} where id = ${cardId}`,
+			sendRequest: () => organisation.admin.client.post(path).send({ name: "First aid" }),
+		});
+
+		expect(await listNames(organisation, { state: "missing_accreditation" })).toEqual([]);
 	});
 
 	it("lists nobody once the site drops the requirement", async () => {
