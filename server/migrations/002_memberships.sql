@@ -51,11 +51,14 @@ create table memberships (
   decided_at timestamptz,
   -- True once the member has lost the right to scan: their queued scans are still accepted.
   was_verifier boolean not null default false,
+  -- The invitation that became this membership: its audit entries show this member's name.
+  invitation_id uuid,
   unique (user_id, org_id),
   unique (org_id, id),
   unique (org_id, email),
   check (state <> 'rejected' or reject_reason is not null)
 );
+create index on memberships (invitation_id) where invitation_id is not null;
 
 -- updated_at increases strictly, so that it identifies the revision that an edit was based on.
 create function set_updated_at() returns trigger language plpgsql as $$

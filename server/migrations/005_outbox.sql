@@ -5,6 +5,8 @@ create table outbox_messages (
   id bigint generated always as identity primary key,
   org_id uuid not null references organisations,
   recipient text not null,
+  -- Set on an invitation's mail, which is deleted with that invitation.
+  invitation_id uuid,
   -- The message in every language: delivery selects the recipient's.
   content jsonb not null,
   -- Used when the recipient has no profile.

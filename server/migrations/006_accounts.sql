@@ -45,16 +45,15 @@ begin atomic
     and membership_id in (select id from memberships where user_id = target_user_id);
 end;
 
--- Signs a member out everywhere. Returns false unless the caller is an admin and
+-- Signs a member out everywhere. Does nothing unless the caller is an admin and
 -- target_membership_id is an approved membership of their organisation.
-create function revoke_member_sessions(target_membership_id uuid) returns boolean
+create function revoke_member_sessions(target_membership_id uuid) returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   perform revoke_sessions(m.user_id, array(select id from sessions where user_id = m.user_id))
   from memberships m
   where m.id = target_membership_id and m.org_id = get_authorised_org_id('admin')
     and m.state = 'approved';
-  return found;
 end $$;
 
 create function revoke_own_session(session_id uuid) returns void
@@ -90,8 +89,14 @@ begin
   insert into memberships as m (org_id, user_id, email, full_name)
   select organisation_id, user_id, email, applicant_name from profiles where user_id = get_user_id()
   on conflict (user_id, org_id) do update
-    set full_name = excluded.full_name, state = 'pending', app_role = 'holder',
-        reject_reason = null, decided_by = null, decided_at = null, created_at = get_current_time()
+    set state = 'pending', app_role = 'holder', reject_reason = null, decided_by = null,
+        decided_at = null, created_at = get_current_time(),
+        -- The audit log shows this name on past entries, so only an admin renames a former member.
+        full_name = case
+          when m.was_verifier or exists (select from identity_records c where c.membership_id = m.id)
+          then coalesce((select full_name from invitations where org_id = m.org_id and email = m.email),
+                        m.full_name)
+          else excluded.full_name end
     where m.state in ('rejected', 'removed')
   returning id into membership_id;
   is_new_request := found;

@@ -39,6 +39,16 @@ alter table invitations enable row level security;
 grant select, insert, update, delete on invitations to crewmark_request;
 create policy admin_all on invitations using (org_id = (select get_authorised_org_id('admin')));
 
+create function delete_invitation_mail() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  delete from outbox_messages
+  where recipient = old.email and org_id = old.org_id and invitation_id = old.id;
+  return null;
+end $$;
+create trigger delete_invitation_mail after delete on invitations
+  for each row execute function delete_invitation_mail();
+
 -- An invitee is not a member yet, so they reach their invitations through the functions below.
 
 create function list_own_invitations()
@@ -86,6 +96,9 @@ begin atomic
     where m.id = target_membership_id and m.user_id = get_user_id()
       and m.state in ('pending', 'approved') and i.org_id = m.org_id and i.email = m.email
     returning i.*, m.state
+  ), linked as (
+    update memberships m set invitation_id = consumed.id from consumed
+    where m.id = target_membership_id
   )
   insert into card_proposals
     (membership_id, org_id, employment_type, role_id, site_id, expires_on, card_number)

@@ -93,7 +93,9 @@ export function listAuditEntries(
 					'type', e.target_type, 'id', e.target_id,
 					'name', case e.target_type
 						when 'person' then (select full_name from memberships where id = e.target_id)
-						when 'invitation' then (select full_name from invitations where id = e.target_id)
+						when 'invitation' then coalesce(
+							(select full_name from invitations where id = e.target_id),
+							(select full_name from memberships where invitation_id = e.target_id))
 						when 'site' then (select name from sites where id = e.target_id)
 						when 'role' then (select name from roles where id = e.target_id)
 					end)

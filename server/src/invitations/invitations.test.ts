@@ -147,6 +147,24 @@ describe("an admin's invitations", () => {
 		expect(actions).toEqual(["invitation.create", "invitation.resend", "invitation.cancel"]);
 	});
 
+	it("are not mailed once cancelled", async () => {
+		const { organisation, admin, invitation } = await createInvitee();
+
+		await admin.client.delete(`/invitations/${invitation.id}`);
+
+		expect(await listQueuedMail(organisation)).toEqual([]);
+	});
+
+	it("keep their invitee's name in the audit log once accepted", async () => {
+		const { admin, answer } = await createInvitee();
+
+		await answer("accept");
+
+		expect((await admin.client.get("/audit?action=invitation.create")).body.items).toMatchObject([
+			{ target: { type: "invitation", name: "Zoë Müller" } },
+		]);
+	});
+
 	it("cannot be cancelled by another organisation's admin", async () => {
 		const { invitation } = await createInvitee();
 		const { admin } = await createInviter();
@@ -222,6 +240,17 @@ describe("an invitee", () => {
 		const response = await client.post(`/me/invitations/${id}/accept`);
 
 		expect(response.body).toMatchObject({ state: "pending", appRole: "holder" });
+	});
+
+	it("who held a card returns under the invitation's name", async () => {
+		const { organisation, invite } = await createInviter();
+		const { email, client } = await organisation.createHolder(
+			{ status: "revoked" },
+			{ state: "removed" },
+		);
+		const { id } = await invite({ email });
+
+		expect((await client.post(`/me/invitations/${id}/accept`)).body.fullName).toBe("Zoë Müller");
 	});
 
 	it("who declines is listed as declined", async () => {

@@ -42,6 +42,7 @@ export async function announceInvitations(
 			recipient: invitee.email,
 			content: createInvitationMail(name, invitee),
 			fallbackLanguage,
+			invitationId: invitee.id,
 		})),
 	);
 	await recordAuditEntries(

@@ -9,6 +9,8 @@ export interface QueuedMail {
 	content: LocalisedMailContent;
 	/** For a recipient without a profile. English by default. */
 	fallbackLanguage?: Language;
+	/** The message is discarded if this invitation is cancelled or accepted first. */
+	invitationId?: string;
 }
 
 /** Adds `messages` to the outbox. They are delivered only if `transaction` commits. */
@@ -20,9 +22,10 @@ export async function queueMail(
 	await executeStatement(
 		transaction,
 		sql`
-			insert into outbox_messages (org_id, recipient, content, fallback_language)
-			select ${organisationId}, recipient, content, coalesce("fallbackLanguage", 'en')
+			insert into outbox_messages (org_id, recipient, content, fallback_language, invitation_id)
+			select ${organisationId}, recipient, content, coalesce("fallbackLanguage", 'en'),
+				"invitationId"
 			from jsonb_to_recordset(${JSON.stringify(messages)})
-				as message (recipient text, content jsonb, "fallbackLanguage" text)`,
+				as message (recipient text, content jsonb, "fallbackLanguage" text, "invitationId" uuid)`,
 	);
 }

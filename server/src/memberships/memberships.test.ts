@@ -108,6 +108,30 @@ describe("POST /memberships", () => {
 		expect(body).toMatchObject({ state: "pending", appRole: "holder", rejectReason: null });
 	});
 
+	it.each(["createHolder", "createVerifier"])(
+		"does not let a former member from %s rename their audit entries",
+		async (factoryName) => {
+			const organisation = await createTestOrganisation(server);
+			const admin = await organisation.createAdmin();
+			const member = await organisation[factoryName]();
+			await admin.client.post(`/people/${member.membershipId}/remove`).send({ reason: "Theft" });
+			const listRemovals = async () =>
+				(await admin.client.get("/audit?action=membership.remove")).body.items;
+			const expectedEntries = await listRemovals();
+
+			await applyTo(organisation, member, "Another Name").expect(201);
+
+			expect(await listRemovals()).toEqual(expectedEntries);
+		},
+	);
+
+	it("takes a rejected applicant's corrected name", async () => {
+		const organisation = await createTestOrganisation(server);
+		const member = await organisation.createMember({ state: "rejected", reject_reason: "Name" });
+
+		expect((await applyTo(organisation, member, "Mei Lin")).body.fullName).toBe("Mei Lin");
+	});
+
 	it("leaves an approved member's name and state unchanged", async () => {
 		const organisation = await createTestOrganisation(server);
 
