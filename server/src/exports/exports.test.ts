@@ -110,6 +110,16 @@ describe("GET /people/export", () => {
 
 		expect(counts).toEqual({ invite: 0, update: 0, unchanged: 5, skip: 0, error: 0 });
 	});
+
+	it('imports again with no change when a site is named "-"', async () => {
+		const { organisation, admin, preview } = await createImporter(server);
+		await organisation.createHolder();
+		await admin.client.patch(`/sites/${organisation.siteId}`).send({ name: "-" });
+
+		const { counts } = await preview((await admin.client.get("/people/export")).text);
+
+		expect(counts).toMatchObject({ unchanged: 2, error: 0 });
+	});
 });
 
 describe("unescapeFormula", () => {

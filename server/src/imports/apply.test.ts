@@ -2,6 +2,7 @@ import { hoursToMilliseconds } from "date-fns";
 import sql from "sql-template-tag";
 import { describe, expect, it, onTestFinished } from "vitest";
 import { listAuditEntries, queryAsOwner } from "../../test/fixtures.ts";
+import { interleaveTransaction } from "../../test/locks.ts";
 import { createCsv, createImporter, createLine, HEADER } from "../../test/rosters.ts";
 import { setUpTestServer } from "../../test/test-server.ts";
 
@@ -178,6 +179,23 @@ describe("POST /imports", () => {
 			messages: 0,
 			sites: 1,
 			auditEntries: 0,
+		});
+	});
+
+	it("leaves nothing behind when its admin is demoted half-way", async () => {
+		const { organisation, admin, apply } = await createImporter(server);
+		const holder = await organisation.createHolder();
+
+		await interleaveTransaction(server, {
+			lockingStatement: sql`select from sites where id = ${organisation.siteId} for no key update`,
+			sendRequest: () => apply(createCsv(createLine({ email: holder.email, role: "Welder" }))),
+			concurrentStatement: sql`
+				update memberships set app_role = 'holder' where id = ${admin.membershipId}`,
+		});
+
+		expect((await holder.client.get("/card")).body.card).toMatchObject({
+			fullName: "Amara Okafor",
+			role: { name: "Engineer" },
 		});
 	});
 

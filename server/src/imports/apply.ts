@@ -4,6 +4,7 @@ import type { MemberCaller } from "../auth/authorisation.ts";
 import { executeStatement, queryRow } from "../database/query.ts";
 import type { Transaction } from "../database/transaction.ts";
 import { ApiError } from "../http/api-error.ts";
+import { assertCallerIsAdmin } from "../people/admins.ts";
 import { lockCardNumbers } from "../people/card-numbers.ts";
 import { lockPeople } from "../people/queries.ts";
 import { generateBatches } from "./batches.ts";
@@ -43,7 +44,7 @@ function assertApplicable(preview: ImportPreview, query: ApplyQuery): void {
 	}
 }
 
-/** Returns the number of rows written. Every refusal is thrown before the first `onProgress`. */
+/** Returns the number of rows written. A file is refused before the first `onProgress`. */
 export async function applyImport(
 	transaction: Transaction,
 	caller: MemberCaller,
@@ -62,6 +63,7 @@ export async function applyImport(
 	let writtenCount = 0;
 	for await (const rows of generateBatches(plan.rowsToWrite)) {
 		await writeRows(transaction, caller, plan, rows);
+		await assertCallerIsAdmin(transaction, caller);
 		writtenCount += rows.length;
 		onProgress({ writtenCount, totalCount, isCommitted: false });
 	}

@@ -23,7 +23,7 @@ interface CellRule {
 	/** For a cell that differs from the stored value without meaning a change. */
 	isEquivalent?(row: RosterRow, person: StoredPerson): boolean;
 	/** Called only for a cell that would change the stored value. */
-	getErrorCode(cell: string, context: RuleContext): RowErrorCode | null;
+	getErrorCode(cell: string, context: RuleContext, row: RosterRow): RowErrorCode | null;
 }
 
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
@@ -46,8 +46,14 @@ export const CELL_RULES: Record<ValueColumn, CellRule> = {
 		parse: (cell) => cell,
 		// A blank first or last name keeps that part of the stored name.
 		isEquivalent: ({ cells, hasPartialName }, { fullName }) =>
-			hasPartialName && ` ${fullName} `.includes(` ${cells.full_name} `),
-		getErrorCode: (cell) => (fullNameSchema.safeParse(cell).success ? null : "name_invalid"),
+			hasPartialName &&
+			` ${fullName} `.toLowerCase().includes(` ${cells.full_name} `.toLowerCase()),
+		getErrorCode(cell, { peopleByEmail }, { cells, hasPartialName }) {
+			const storedName = peopleByEmail.get(cells.email)?.fullName;
+			// A stored name is one text, so the part that a blank cell would keep is unknown.
+			if (hasPartialName && storedName?.includes(" ")) return "name_incomplete";
+			return fullNameSchema.safeParse(cell).success ? null : "name_invalid";
+		},
 	},
 	employment_type: {
 		field: "employmentType",

@@ -63,6 +63,7 @@ describe("a CSV file", () => {
 		["title rows", `Roster, "North", March\nName;Priya\n\n${joinRows(undefined, ";")}`],
 		["empty rows", joinRows([HEADERS, [""], ZOE, ["", "", " "], SAM, [""]])],
 		["rules between rows", joinRows([HEADERS, ["-----"], ZOE, SAM, ["====="]])],
+		["spaces around quoted cells", joinRows(mapCells((cell) => ` "${cell}" `))],
 		["a repeated header", joinRows([HEADERS, ZOE, HEADERS, SAM])],
 		[
 			"extra columns",

@@ -49,7 +49,7 @@ function listEmailErrors(row: RosterRow, context: PlanContext): RowError[] {
 
 function listValueErrors(row: RosterRow, column: ValueColumn, context: PlanContext): RowError[] {
 	if (row.cells[column] === "") return [createRowError(row, column, "required")];
-	const code = CELL_RULES[column].getErrorCode(row.cells[column], context);
+	const code = CELL_RULES[column].getErrorCode(row.cells[column], context, row);
 	if (code) return [createRowError(row, column, code)];
 	return column === "card_number" ? listDuplicateErrors(row, column, context) : [];
 }

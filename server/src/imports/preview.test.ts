@@ -14,6 +14,15 @@ async function previewHolder(cells, cardColumns = {}, memberColumns = {}) {
 	return rows[0];
 }
 
+async function previewFirstName(firstName, storedName) {
+	const { organisation, preview } = await createImporter(server);
+	const { email } = await organisation.createHolder({}, { full_name: storedName });
+	const { rows } = await preview(
+		`email,first name,last name,type,role,site,expiry\n${email},${firstName}`,
+	);
+	return rows[0];
+}
+
 describe("POST /imports/preview", () => {
 	it("writes nothing", async () => {
 		const { organisation, admin, preview } = await createImporter(server);
@@ -162,15 +171,18 @@ describe("a member's row", () => {
 		expect(row.action).toBe("unchanged");
 	});
 
-	it("keeps the name when the last name is blank", async () => {
-		const { organisation, preview } = await createImporter(server);
-		const { email } = await organisation.createHolder();
+	it.each(["Amara", "AMARA"])("keeps the name for %s with a blank last name", async (firstName) => {
+		expect((await previewFirstName(firstName, "Amara Okafor")).action).toBe("unchanged");
+	});
 
-		const { rows } = await preview(
-			`email,first name,last name,type,role,site,expiry\n${email},Amara`,
-		);
+	it("is in error when a new first name would replace the whole name", async () => {
+		expect((await previewFirstName("Amy", "Amara Okafor")).errors).toMatchObject([
+			{ column: "full_name", code: "name_incomplete" },
+		]);
+	});
 
-		expect(rows[0].action).toBe("unchanged");
+	it("changes a one-word name although the last name is blank", async () => {
+		expect((await previewFirstName("Soekarno", "Sukarno")).action).toBe("update");
 	});
 
 	it.each([

@@ -31,6 +31,7 @@ export const MESSAGE_BY_ROW_ERROR_CODE = {
 	extra_cells: "The row has more cells than the header: quote a value that holds the delimiter",
 	email_invalid: "Expected an e-mail address",
 	name_invalid: "Expected 2 to 100 characters",
+	name_incomplete: "Expected both the first and the last name, to change the stored name",
 	employment_type_invalid: "Expected employee or contractor",
 	label_invalid: "Expected a name of 1 to 100 characters",
 	archived: "The site or role is archived",

@@ -36,7 +36,7 @@ export interface Label {
 export interface StoredData {
 	today: string;
 	peopleByEmail: Map<string, StoredPerson>;
-	/** By the cell's text. A text that cannot be a name, such as "-", is absent. */
+	/** By the cell's text. A placeholder such as "-" is absent, unless it is a stored name. */
 	labels: Record<"role" | "site", Map<string, Label>>;
 	takenCardNumbers: Set<string>;
 }
@@ -96,12 +96,13 @@ async function getLabels(
 				from ${raw(table)} where org_id = ${organisationId} and name_key = key) as label
 			from unnest(${cells}::text[]) with ordinality as file (cell, position)
 			cross join get_name_key(cell) as key
-			where key <> '' order by position`,
+			order by position`,
 	);
 	// The first spelling of a new name is the one that is created.
 	const labelsByKey = new Map<string, Label>();
 	const labelsByCell = new Map<string, Label>();
 	for (const { cell, nameKey, label: storedLabel } of rows) {
+		if (nameKey === "" && storedLabel === null) continue;
 		const label = storedLabel ??
 			labelsByKey.get(nameKey) ?? { id: randomUUID(), name: cell, state: "new" };
 		labelsByKey.set(nameKey, label);

@@ -88,6 +88,7 @@ export const imports = {
 			"This row has more cells than there are headings. Put quotation marks around a value that contains a comma or semicolon.",
 		email_invalid: "“{{value}}” isn’t an e-mail address.",
 		name_invalid: "use 2 to 100 characters.",
+		name_incomplete: "to change a name, fill in both the first and the last name.",
 		employment_type_invalid: "“{{value}}” should be employee or contractor.",
 		label_invalid: "use a name of up to 100 characters.",
 		archived: "“{{value}}” is archived. Restore it in Sites and roles, or use another.",

@@ -96,6 +96,7 @@ export const imports: typeof english = {
 			"Cette ligne a plus de cellules que d’en-têtes. Mettez entre guillemets toute valeur contenant une virgule ou un point-virgule.",
 		email_invalid: "« {{value}} » n’est pas une adresse e-mail.",
 		name_invalid: "utilisez de 2 à 100 caractères.",
+		name_incomplete: "pour modifier un nom, renseignez le prénom et le nom.",
 		employment_type_invalid: "remplacez « {{value}} » par salarié ou prestataire.",
 		label_invalid: "utilisez un nom de 100 caractères au plus.",
 		archived:

@@ -16,6 +16,11 @@ const SEPARATOR_BYTES = new Set(Buffer.from(`${DELIMITERS.join("")}\r\n`));
 const CHUNK_BYTES = 16 * 1024;
 const HEADER_SEARCH_LENGTH = 32 * 1024;
 
+/** The parser keeps the quotation marks of a quoted cell that spaces follow. */
+function unquotePaddedCell(cell: string): string {
+	return /^"(.*)" +$/s.exec(cell)?.[1] ?? cell;
+}
+
 function decodeText(bytes: Buffer): string {
 	try {
 		return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
@@ -66,7 +71,7 @@ export async function readCsv(bytes: Buffer): Promise<Sheet> {
 	try {
 		for await (const { record, info } of chunks.pipe(parser)) {
 			const rowNumber = info.records + info.empty_lines;
-			if (hasContent(record)) rows.push({ rowNumber, cells: record });
+			if (hasContent(record)) rows.push({ rowNumber, cells: record.map(unquotePaddedCell) });
 			if (rows.length === MAX_READ_ROW_COUNT) break;
 		}
 	} catch (error) {
