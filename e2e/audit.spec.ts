@@ -60,3 +60,17 @@ test("the log loads older entries as it scrolls", async ({ organisation, openPho
 		await expect(page.getByText("Crewmark · 120 rows")).toBeVisible({ timeout: 500 });
 	}).toPass();
 });
+
+test("a person's history lists only their entries", async ({ organisation, openPhone }) => {
+	const page = await openPhone({ email: organisation.people.admin.email });
+	await openTab(page, "People");
+	await pressButton(page, /Chloé Marchand/);
+
+	await pressButton(page, "History");
+
+	await expect(page.getByRole("button", { name: / · / })).toHaveText([
+		/Invalid scan · Chloé/,
+		/Suspended · Chloé/,
+		/Approved · Chloé/,
+	]);
+});

@@ -94,3 +94,12 @@ test("log in French on a small phone, with a long name", async ({ organisation, 
 	await pressButton(page, "Filtrer le journal");
 	await captureScreen(page, "audit-filter-small-fr");
 });
+
+test("a person's history", async ({ organisation, openPhone }) => {
+	const page = await openPhone({ email: organisation.people.admin.email });
+	await openTab(page, "People");
+	await pressButton(page, /Chloé Marchand/);
+	await pressButton(page, "History");
+	await expect(page.getByText("Suspended · Chloé Marchand")).toBeVisible();
+	await captureScreen(page, "audit-person-history");
+});
