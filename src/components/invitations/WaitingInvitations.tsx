@@ -16,7 +16,10 @@ export function WaitingInvitations({ onOpen }: { onOpen?(): void }): ReactElemen
 	if (!data?.items.length) return null;
 
 	return (
-		<Section title={t("invitations.waiting", { count: data.items.length })}>
+		<Section
+			title={t("invitations.waiting", { count: data.items.length })}
+			footnote={t("invitations.waitingHint")}
+		>
 			<ListGroup>
 				{data.items.map((invitation) => (
 					<ListRow

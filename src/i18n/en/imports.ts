@@ -126,13 +126,17 @@ export const imports = {
 	},
 	result: {
 		title: "Import complete",
-		invite_one: "{{count}} person invited. They’ll appear in Approvals once they accept.",
-		invite_other: "{{count, number}} people invited. They’ll appear in Approvals as they accept.",
-		update_one: "{{count}} person updated.",
-		update_other: "{{count, number}} people updated.",
-		error_one: "{{count}} row with errors was left out: correct it and import the file again.",
-		error_other:
-			"{{count, number}} rows with errors were left out: correct them and import the file again.",
+		invite_one: "{{count}} person invited",
+		invite_other: "{{count, number}} people invited",
+		update_one: "{{count}} person updated",
+		update_other: "{{count, number}} people updated",
+		error_one: "{{count}} row with errors was left out",
+		error_other: "{{count, number}} rows with errors were left out",
+		next: {
+			invite: "They appear in Approvals once they accept.",
+			update: "Each change is in the log.",
+			error: "Correct the file and import it again.",
+		},
 		invitations: "See invitations",
 	},
 };

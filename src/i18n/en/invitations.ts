@@ -3,6 +3,7 @@ export const invitations = {
 	cardExpires: "Card expires",
 	waiting_one: "Your invitation",
 	waiting_other: "Your invitations",
+	waitingHint: "With an invitation, you don’t need an invite code.",
 	state: { waiting: "Invited", expired: "Expired", declined: "Declined" },
 	invite: {
 		title: "Invite a person",

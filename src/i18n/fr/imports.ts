@@ -136,14 +136,17 @@ export const imports: typeof english = {
 	},
 	result: {
 		title: "Import terminé",
-		invite_one: "{{count}} personne invitée. Sa demande vous parviendra dès son accord.",
-		invite_other:
-			"{{count, number}} personnes invitées. Leurs demandes vous parviendront dès leur accord.",
-		update_one: "{{count}} fiche modifiée.",
-		update_other: "{{count, number}} fiches modifiées.",
-		error_one: "{{count}} ligne en erreur a été écartée : corrigez-la et réimportez le fichier.",
-		error_other:
-			"{{count, number}} lignes en erreur ont été écartées : corrigez-les et réimportez le fichier.",
+		invite_one: "{{count}} personne invitée",
+		invite_other: "{{count, number}} personnes invitées",
+		update_one: "{{count}} fiche modifiée",
+		update_other: "{{count, number}} fiches modifiées",
+		error_one: "{{count}} ligne en erreur écartée",
+		error_other: "{{count, number}} lignes en erreur écartées",
+		next: {
+			invite: "Chaque invitation acceptée arrive dans Demandes.",
+			update: "Chaque modification figure dans le journal.",
+			error: "Corrigez le fichier et importez-le à nouveau.",
+		},
 		invitations: "Voir les invitations",
 	},
 };

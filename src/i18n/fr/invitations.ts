@@ -5,6 +5,7 @@ export const invitations: typeof english = {
 	cardExpires: "Fin de validité",
 	waiting_one: "Votre invitation",
 	waiting_other: "Vos invitations",
+	waitingHint: "Avec une invitation, aucun code n’est nécessaire.",
 	state: { waiting: "Envoyée", expired: "Expirée", declined: "Refusée" },
 	invite: {
 		title: "Inviter une personne",

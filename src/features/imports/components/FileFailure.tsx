@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { getErrorMessage } from "@/api/errorMessage";
 import { getProblem, isServerUnreachable } from "@/api/problem";
 import { Button, EmptyState, ErrorState, useAnnouncement } from "@/components/ui";
+import { TemplateButton } from "./TemplateButton";
 
 type FileFailureProps = { error: unknown; onRetry(): void; onPickFile(): void };
 
@@ -27,6 +28,7 @@ export function FileFailure({ error, onRetry, onPickFile }: FileFailureProps): R
 	return (
 		<EmptyState icon={FileX} tone="danger" title={t("imports.file.refused")} message={message}>
 			<Button size="compact" label={t("imports.file.chooseAnother")} onPress={onPickFile} />
+			<TemplateButton />
 		</EmptyState>
 	);
 }

@@ -1,11 +1,8 @@
-import Download from "lucide-react-native/icons/download";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import FileUp from "lucide-react-native/icons/file-up";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { getImportTemplate } from "@/api/generated/sdk.gen";
 import type { ImportColumn } from "@/api/generated/types.gen";
-import { useCsvExport } from "@/components/export/useCsvExport";
 import {
 	Button,
 	IconTile,
@@ -17,6 +14,7 @@ import {
 	StackHeader,
 	Text,
 } from "@/components/ui";
+import { TemplateButton } from "./TemplateButton";
 
 const COLUMNS: ImportColumn[] = [
 	"email",
@@ -30,7 +28,6 @@ const COLUMNS: ImportColumn[] = [
 
 export function ImportIntroduction({ onPickFile }: { onPickFile(): void }): ReactElement {
 	const { t } = useTranslation();
-	const template = useCsvExport(t("imports.intro.templateFileName"), getImportTemplate);
 
 	return (
 		<ScrollScreen
@@ -45,14 +42,7 @@ export function ImportIntroduction({ onPickFile }: { onPickFile(): void }): Reac
 				<Text variant="callout" color="textSecondary">
 					{t("imports.intro.message")}
 				</Text>
-				<Button
-					variant="secondary"
-					size="compact"
-					icon={Download}
-					label={t("imports.intro.template")}
-					isLoading={template.isExporting}
-					onPress={template.startExport}
-				/>
+				<TemplateButton />
 			</Panel>
 			<Section title={t("imports.intro.columns")} footnote={t("imports.intro.limits")}>
 				<ListGroup>

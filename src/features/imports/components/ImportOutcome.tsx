@@ -1,10 +1,21 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import FileUp from "lucide-react-native/icons/file-up";
+import Mail from "lucide-react-native/icons/mail";
+import Pencil from "lucide-react-native/icons/pencil";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ImportPreview } from "@/api/generated/types.gen";
-import { Button, EmptyState, ProgressBar, Text, useAnnouncement } from "@/components/ui";
+import {
+	Button,
+	EmptyState,
+	ListGroup,
+	ListRow,
+	ProgressBar,
+	Text,
+	useAnnouncement,
+} from "@/components/ui";
 
 export function ImportProgressView({ progress }: { progress: number }): ReactElement {
 	const { t } = useTranslation();
@@ -20,26 +31,40 @@ export function ImportProgressView({ progress }: { progress: number }): ReactEle
 	);
 }
 
+const OUTCOMES = [
+	{ action: "invite", icon: Mail, tone: "primary" },
+	{ action: "update", icon: Pencil, tone: "neutral" },
+	{ action: "error", icon: TriangleAlert, tone: "warning" },
+] as const;
+
 export function ImportResult({ counts }: Pick<ImportPreview, "counts">): ReactElement {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const title = t("imports.result.title");
 	useAnnouncement(title);
-	const outcomes = (["invite", "update", "error"] as const)
-		.filter((kind) => counts[kind] > 0)
-		.map((kind) => t(`imports.result.${kind}`, { count: counts[kind] }));
 
 	return (
-		<EmptyState icon={CircleCheck} tone="success" title={title} message={outcomes.join(" ")}>
-			<Button size="compact" label={t("common.done")} onPress={() => navigation.goBack()} />
+		<>
+			<EmptyState icon={CircleCheck} tone="success" title={title} />
+			<ListGroup>
+				{OUTCOMES.filter(({ action }) => counts[action] > 0).map(({ action, icon, tone }) => (
+					<ListRow
+						key={action}
+						icon={icon}
+						tone={tone}
+						title={t(`imports.result.${action}`, { count: counts[action] })}
+						subtitle={t(`imports.result.next.${action}`)}
+					/>
+				))}
+			</ListGroup>
+			<Button label={t("common.done")} onPress={() => navigation.goBack()} />
 			{counts.invite > 0 && (
 				<Button
 					variant="secondary"
-					size="compact"
 					label={t("imports.result.invitations")}
 					onPress={() => navigation.dispatch(StackActions.popTo("Invitations"))}
 				/>
 			)}
-		</EmptyState>
+		</>
 	);
 }

@@ -7,7 +7,10 @@ import type { ImportPreview } from "@/api/generated/types.gen";
 import { Banner, Columns, LabelledValue, Panel, Text } from "@/components/ui";
 
 const MAX_LISTED_NAMES = 30;
-const NAME_LISTS = ["newSites", "newRoles", "ignoredColumns", "ignoredSheets"] as const;
+const NAME_LIST_PAIRS = [
+	["newSites", "newRoles"],
+	["ignoredColumns", "ignoredSheets"],
+] as const;
 
 type PreviewSummaryProps = { preview: ImportPreview; onChangeDateOrder?(): void };
 
@@ -41,13 +44,19 @@ export function PreviewSummary({ preview, onChangeDateOrder }: PreviewSummaryPro
 						</View>
 					))}
 				</Columns>
-				{NAME_LISTS.filter((list) => preview[list].length > 0).map((list) => (
-					<LabelledValue
-						key={list}
-						label={t(`imports.preview.${list}`)}
-						value={formatNames(preview[list])}
-					/>
-				))}
+				{NAME_LIST_PAIRS.map((pair) => pair.filter((list) => preview[list].length > 0))
+					.filter((lists) => lists.length > 0)
+					.map((lists) => (
+						<Columns key={lists[0]}>
+							{lists.map((list) => (
+								<LabelledValue
+									key={list}
+									label={t(`imports.preview.${list}`)}
+									value={formatNames(preview[list])}
+								/>
+							))}
+						</Columns>
+					))}
 			</Panel>
 			{dateOrder && (
 				<Banner
