@@ -136,3 +136,22 @@ test("a long name and 30 accreditations, in French on a small phone", async ({
 	await page.getByRole("button", { name: "Révoquer" }).scrollIntoViewIfNeeded();
 	await captureScreen(page, "person-editor-end-small-french");
 });
+
+test("a person who is loading, and one who was removed", async ({ organisation, openPhone }) => {
+	const { admin, holder, bartosz } = organisation.people;
+	const page = await openPhone({ email: admin.email });
+	await page.route(`**/people/${holder.membershipId}`, () => {});
+	await openTab(page, "People");
+	await page.getByRole("button", { name: holder.fullName }).click();
+	await captureScreen(page, "person-loading");
+	await pressButton(page, "Back");
+
+	await openPerson(page, bartosz.fullName);
+	await page.getByRole("radio", { name: "Contractor" }).click();
+	await executeSql("update memberships set state = 'removed' where id = $1", [
+		bartosz.membershipId,
+	]);
+	await pressButton(page, "Save");
+	await page.getByText("isn’t a member").waitFor();
+	await captureScreen(page, "person-removed");
+});
