@@ -1,28 +1,8 @@
-import { hoursToMilliseconds } from "date-fns";
-import sql, { raw, type Sql } from "sql-template-tag";
-import { executeStatement } from "../database/query.ts";
+import sql from "sql-template-tag";
+import { createPurgeJob } from "../jobs/purge-job.ts";
 import type { Job } from "../jobs/runner.ts";
 
-const BATCH_SIZE = 1000;
 const IS_EXPIRED = sql`expires_at <= get_current_time()`;
-
-/** Skips a row that a request has locked, such as the profile of a user who is joining. */
-function createPurgeJob(table: string, condition: Sql): Job {
-	return {
-		name: `purge-${table}`,
-		intervalMs: hoursToMilliseconds(1),
-		async runBatch(transaction) {
-			const deletedCount = await executeStatement(
-				transaction,
-				sql`
-					delete from ${raw(table)} where ctid = any (array(
-						select ctid from ${raw(table)} where ${condition}
-						limit ${BATCH_SIZE} for update skip locked))`,
-			);
-			return deletedCount === BATCH_SIZE;
-		},
-	};
-}
 
 export const accountPurgeJobs: Job[] = [
 	createPurgeJob(

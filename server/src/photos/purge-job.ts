@@ -1,21 +1,16 @@
-import { hoursToMilliseconds } from "date-fns";
 import sql from "sql-template-tag";
-import { executeStatement } from "../database/query.ts";
+import { createPurgeJob } from "../jobs/purge-job.ts";
 import type { Job } from "../jobs/runner.ts";
 
 /** Deletes replaced photos, and uploads that no save used within a day. */
-export const purgeUnusedPhotosJob: Job = {
-	name: "purge-unused-photos",
-	intervalMs: hoursToMilliseconds(6),
-	async runBatch(transaction) {
-		await executeStatement(
-			transaction,
-			sql`
-				delete from photos p
-				where p.created_at < get_current_time() - interval '1 day'
-					and not exists (select from identity_records c where c.photo_id = p.id)
-					and not exists (select from card_proposals c where c.photo_id = p.id)`,
-		);
-		return false;
-	},
-};
+export const purgeUnusedPhotosJob: Job = createPurgeJob(
+	"photos",
+	sql`
+		created_at < get_current_time() - interval '1 day'
+		and not exists (
+			select from identity_records c
+			where c.membership_id = photos.membership_id and c.photo_id = photos.id)
+		and not exists (
+			select from card_proposals p
+			where p.membership_id = photos.membership_id and p.photo_id = photos.id)`,
+);
