@@ -2,6 +2,7 @@ import { z } from "zod";
 import { codeSchema, enteredPasswordSchema } from "../auth/schemas.ts";
 import { idSchema, instantSchema, languageSchema } from "../http/fields.ts";
 import { membershipSchema } from "../memberships/schemas.ts";
+import { publicKeysSchema } from "../qr-token/schemas.ts";
 
 export const meSchema = z
 	.object({
@@ -10,9 +11,7 @@ export const meSchema = z
 		language: languageSchema,
 		hasPassword: z.boolean(),
 		serverTime: instantSchema,
-		publicKeys: z
-			.array(z.object({ keyId: z.int(), publicKey: z.string() }))
-			.describe("The keys that verify QR tokens, in base64url."),
+		publicKeys: publicKeysSchema,
 		memberships: z.array(membershipSchema),
 	})
 	.meta({ id: "Me" });

@@ -1,11 +1,12 @@
 import sql from "sql-template-tag";
 import { recordAuditEntries, recordAuditEntry } from "../audit/record.ts";
 import type { AppRole, MemberCaller } from "../auth/authorisation.ts";
-import { executeStatement, queryRow } from "../database/query.ts";
+import { executeStatement } from "../database/query.ts";
 import type { Transaction } from "../database/transaction.ts";
 import { ApiError } from "../http/api-error.ts";
 import type { LocalisedMailContent } from "../mail/mailer.ts";
 import { queueMail } from "../mail/queue.ts";
+import { getOrganisationSummary } from "../organisation/summary.ts";
 import { createBulkResult } from "../people/bulk-actions.ts";
 import { insertCards, insertValidatedCard, retireRevokedCards } from "../people/issue-cards.ts";
 import { deleteProposals, getPerson, lockPeople } from "../people/queries.ts";
@@ -36,10 +37,7 @@ async function notifyApplicants(
 	applicants: Applicant[],
 	createContent: (organisationName: string) => LocalisedMailContent,
 ): Promise<void> {
-	const { name } = await queryRow<{ name: string }>(
-		transaction,
-		sql`select name from organisations where id = ${organisationId}`,
-	);
+	const { name } = await getOrganisationSummary(transaction, organisationId);
 	const content = createContent(name);
 	const messages = applicants.map(({ email }) => ({ recipient: email, content }));
 	await queueMail(transaction, organisationId, messages);

@@ -1,9 +1,13 @@
 import sql, { empty, type Sql } from "sql-template-tag";
-import { z } from "zod";
 import { queryRow, queryRows } from "../database/query.ts";
 import type { Transaction } from "../database/transaction.ts";
-import { idSchema, instantSchema } from "../http/fields.ts";
-import { createPage, decodeCursor, type Page, type PageQuery } from "../http/paging.ts";
+import {
+	createPage,
+	decodeCursor,
+	instantSortKeySchema,
+	type Page,
+	type PageQuery,
+} from "../http/paging.ts";
 import {
 	type CardFieldContext,
 	getCardFieldContext,
@@ -12,8 +16,6 @@ import {
 import { PROPOSAL_COLUMN } from "../people/queries.ts";
 import { type CardProposal, COUNT_LIMIT, type NewCard, newCardSchema } from "../people/schemas.ts";
 import type { ApprovalRequest } from "./schemas.ts";
-
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 interface PendingRequest extends ApprovalRequest {
 	/** Null unless the request is complete. */
@@ -55,7 +57,7 @@ export async function listRequests(
 	organisationId: string,
 	{ cursor, limit }: PageQuery,
 ): Promise<Page<ApprovalRequest>> {
-	const after = decodeCursor(cursor, sortKeySchema);
+	const after = decodeCursor(cursor, instantSortKeySchema);
 	const condition = after ? sql`and (m.created_at, m.id) < (${after[0]}, ${after[1]})` : empty;
 	const requests = await queryRequests(transaction, organisationId, condition, limit + 1);
 	return createPage(requests, limit, (request) => [request.requestedAt, request.id]);

@@ -1,6 +1,7 @@
 import type { Transaction } from "../database/transaction.ts";
 import type { CsvExport } from "../exports/stream-csv.ts";
-import { getAuditScope, getAuditSortKey, listAuditEntries } from "./queries.ts";
+import { getOrganisationSummary } from "../organisation/summary.ts";
+import { getAuditSortKey, listAuditEntries } from "./queries.ts";
 import { type AuditActor, recordAuditEntry } from "./record.ts";
 import type { AuditEntry, AuditFilter } from "./schemas.ts";
 
@@ -39,12 +40,12 @@ export async function beginAuditExport(
 	filter: AuditFilter,
 ): Promise<CsvExport<AuditEntry>> {
 	await recordAuditEntry(transaction, actor, { action: "export.audit" });
-	const scope = await getAuditScope(transaction, actor.organisationId);
+	const organisation = await getOrganisationSummary(transaction, actor.organisationId);
 	return {
-		fileName: `audit-log-${scope.today}.csv`,
+		fileName: `audit-log-${organisation.today}.csv`,
 		columns: COLUMNS,
 		listBatch: (batchTransaction, lastEntry, limit) =>
-			listAuditEntries(batchTransaction, scope, filter, {
+			listAuditEntries(batchTransaction, organisation, filter, {
 				after: lastEntry && getAuditSortKey(lastEntry),
 				limit,
 			}),

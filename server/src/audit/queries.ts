@@ -1,7 +1,8 @@
 import sql, { join, type Sql } from "sql-template-tag";
-import { queryRow, queryRows } from "../database/query.ts";
+import { queryRows } from "../database/query.ts";
 import type { Transaction } from "../database/transaction.ts";
 import { createPage, decodeCursor, type PageQuery } from "../http/paging.ts";
+import { getOrganisationSummary, type OrganisationSummary } from "../organisation/summary.ts";
 import { listMatchingActions } from "./groups.ts";
 import {
 	type AuditEntry,
@@ -11,35 +12,21 @@ import {
 	auditSortKeySchema,
 } from "./schemas.ts";
 
-interface AuditScope {
-	organisationId: string;
-	timeZone: string;
-	today: string;
-}
-
 interface AuditRange {
 	after: AuditSortKey | undefined;
 	limit: number;
-}
-
-export function getAuditScope(
-	transaction: Transaction,
-	organisationId: string,
-): Promise<AuditScope> {
-	return queryRow(
-		transaction,
-		sql`
-			select id as organisation_id, time_zone, get_local_date(time_zone, get_current_time()) as today
-			from organisations where id = ${organisationId}`,
-	);
 }
 
 export function getAuditSortKey({ at, id }: AuditEntry): AuditSortKey {
 	return [at, id];
 }
 
-function buildConditions(scope: AuditScope, filter: AuditFilter, { after }: AuditRange): Sql[] {
-	const { organisationId, timeZone } = scope;
+function buildConditions(
+	organisation: OrganisationSummary,
+	filter: AuditFilter,
+	{ after }: AuditRange,
+): Sql[] {
+	const { id: organisationId, timeZone } = organisation;
 	const { siteId, from, to, flagged } = filter;
 	const conditions = [sql`org_id = ${organisationId}`];
 	if (siteId) conditions.push(sql`site_id = ${siteId}`);
@@ -55,9 +42,13 @@ function buildConditions(scope: AuditScope, filter: AuditFilter, { after }: Audi
  * Selects the keys of the newest matching entries. Every index ends in (action, at, id), so each
  * action costs one index range of at most `limit` rows, however rare or common the match is.
  */
-function selectEntryKeys(scope: AuditScope, filter: AuditFilter, range: AuditRange): Sql {
+function selectEntryKeys(
+	organisation: OrganisationSummary,
+	filter: AuditFilter,
+	range: AuditRange,
+): Sql {
 	const { personId } = filter;
-	const conditions = buildConditions(scope, filter, range);
+	const conditions = buildConditions(organisation, filter, range);
 	const personConditions = personId
 		? [sql`actor_id = ${personId}`, sql`target_id = ${personId}`]
 		: [sql`true`];
@@ -77,7 +68,7 @@ function selectEntryKeys(scope: AuditScope, filter: AuditFilter, range: AuditRan
 /** Newest first. Names are joined here, because an entry holds only ids. */
 export function listAuditEntries(
 	transaction: Transaction,
-	scope: AuditScope,
+	organisation: OrganisationSummary,
 	filter: AuditFilter,
 	range: AuditRange,
 ): Promise<AuditEntry[]> {
@@ -103,9 +94,9 @@ export function listAuditEntries(
 				(select json_build_object('id', id, 'name', name) from sites where id = e.site_id) as site,
 				(select reason from audit_reasons where org_id = e.org_id and audit_entry_id = e.id) as reason
 			from audit_entries e
-			cross join timezone(${scope.timeZone}::text, e.at) as local_at
-			where e.org_id = ${scope.organisationId}
-				and e.id = any (array(select id from (${selectEntryKeys(scope, filter, range)}) keys))
+			cross join timezone(${organisation.timeZone}::text, e.at) as local_at
+			where e.org_id = ${organisation.id}
+				and e.id = any (array(select id from (${selectEntryKeys(organisation, filter, range)}) keys))
 			order by e.at desc, e.id desc`,
 	);
 }
@@ -116,8 +107,8 @@ export async function getAuditPage(
 	query: AuditFilter & PageQuery,
 ): Promise<AuditPage> {
 	const range = { after: decodeCursor(query.cursor, auditSortKeySchema), limit: query.limit + 1 };
-	const scope = await getAuditScope(transaction, organisationId);
-	const entries = await listAuditEntries(transaction, scope, query, range);
-	const { timeZone, today } = scope;
+	const organisation = await getOrganisationSummary(transaction, organisationId);
+	const entries = await listAuditEntries(transaction, organisation, query, range);
+	const { timeZone, today } = organisation;
 	return { ...createPage(entries, query.limit, getAuditSortKey), timeZone, today };
 }

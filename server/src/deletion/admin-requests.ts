@@ -3,13 +3,9 @@ import type { MemberCaller } from "../auth/authorisation.ts";
 import { executeStatement, queryOptionalRow, queryRow, queryRows } from "../database/query.ts";
 import type { Transaction } from "../database/transaction.ts";
 import { ApiError } from "../http/api-error.ts";
-import { createPage, decodeCursor, type PageQuery } from "../http/paging.ts";
+import { createPage, decodeCursor, instantSortKeySchema, type PageQuery } from "../http/paging.ts";
 import { assertOtherAdmin, lockAdmins } from "../people/admins.ts";
-import {
-	type DeletionRequest,
-	type DeletionRequestPage,
-	deletionSortKeySchema,
-} from "./schemas.ts";
+import type { DeletionRequest, DeletionRequestPage } from "./schemas.ts";
 
 /** Oldest first, which is the order in which they fall due. */
 export async function listOpenDeletionRequests(
@@ -17,7 +13,7 @@ export async function listOpenDeletionRequests(
 	organisationId: string,
 	{ cursor, limit }: PageQuery,
 ): Promise<DeletionRequestPage> {
-	const after = decodeCursor(cursor, deletionSortKeySchema);
+	const after = decodeCursor(cursor, instantSortKeySchema);
 	const isOpen = sql`r.org_id = ${organisationId} and r.state = 'open'`;
 	const requests = await queryRows<DeletionRequest>(
 		transaction,

@@ -41,5 +41,3 @@ export const deletionRequestPageSchema = createPageSchema(deletionRequestSchema)
 	openCount: z.int(),
 });
 export type DeletionRequestPage = z.infer<typeof deletionRequestPageSchema>;
-
-export const deletionSortKeySchema = z.tuple([instantSchema, idSchema]);

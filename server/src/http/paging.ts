@@ -1,11 +1,15 @@
 import { z } from "zod";
 import { createValidationError } from "./api-error.ts";
+import { idSchema, instantSchema, normaliseLine } from "./fields.ts";
 
 export const pageQuerySchema = z.object({
 	cursor: z.string().max(2000).optional(),
 	limit: z.coerce.number().int().min(1).max(200).default(50),
 });
 export type PageQuery = z.output<typeof pageQuerySchema>;
+
+export const nameSortKeySchema = z.tuple([z.string().overwrite(normaliseLine), idSchema]);
+export const instantSortKeySchema = z.tuple([instantSchema, idSchema]);
 
 export interface Page<Item> {
 	items: Item[];

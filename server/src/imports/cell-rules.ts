@@ -67,10 +67,8 @@ export const CELL_RULES: Record<ValueColumn, CellRule> = {
 		parse: (cell, { dateColumn }) => getCellDate(dateColumn, cell),
 		getErrorCode(cell, { dateColumn, today }) {
 			const date = getCellDate(dateColumn, cell);
-			if (date === null)
-				return isAmbiguousDate(dateColumn, cell) ? "date_ambiguous" : "date_invalid";
-			if (getExpiryError(date, today) === null) return null;
-			return date < today ? "expiry_in_past" : "expiry_too_far";
+			if (date !== null) return getExpiryError(date, today)?.code ?? null;
+			return isAmbiguousDate(dateColumn, cell) ? "date_ambiguous" : "date_invalid";
 		},
 	},
 	card_number: {

@@ -3,7 +3,8 @@ import sql, { raw } from "sql-template-tag";
 import type { EmploymentType } from "../cards/schemas.ts";
 import { queryRows } from "../database/query.ts";
 import type { Transaction } from "../database/transaction.ts";
-import { getCardFieldContext } from "../people/card-fields.ts";
+import { getOrganisationSummary } from "../organisation/summary.ts";
+import { getTakenCardNumbers } from "../people/card-numbers.ts";
 import { generateBatches } from "./batches.ts";
 import type { RosterRow } from "./file/read-roster.ts";
 import type { ImportColumn, SkipReason } from "./schemas.ts";
@@ -111,22 +112,6 @@ async function getLabels(
 	return labelsByCell;
 }
 
-async function getTakenCardNumbers(
-	transaction: Transaction,
-	organisationId: string,
-	cardNumbers: string[],
-): Promise<Set<string>> {
-	const isListed = sql`org_id = ${organisationId} and card_number = any (${cardNumbers})`;
-	const rows = await queryRows<{ cardNumber: string }>(
-		transaction,
-		sql`
-			select card_number from identity_records where ${isListed}
-			union all select card_number from card_proposals where ${isListed}
-			union all select card_number from invitations where ${isListed}`,
-	);
-	return new Set(rows.map(({ cardNumber }) => cardNumber));
-}
-
 /** Reads what the organisation holds about the addresses, names and numbers in `rows`. */
 export async function loadStoredData(
 	transaction: Transaction,
@@ -141,7 +126,7 @@ export async function loadStoredData(
 		const people = await listStoredPeople(transaction, organisationId, emails);
 		for (const person of people) peopleByEmail.set(person.email, person);
 	}
-	const { today } = await getCardFieldContext(transaction, organisationId);
+	const { today } = await getOrganisationSummary(transaction, organisationId);
 	const role = await getLabels(transaction, organisationId, "roles", listValues("role"));
 	const site = await getLabels(transaction, organisationId, "sites", listValues("site"));
 	const cardNumbers = listValues("card_number");

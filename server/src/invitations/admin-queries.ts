@@ -1,17 +1,13 @@
 import sql, { empty } from "sql-template-tag";
-import { z } from "zod";
 import { recordAuditEntry } from "../audit/record.ts";
 import type { MemberCaller } from "../auth/authorisation.ts";
 import { executeStatement, queryOptionalRow, queryRow, queryRows } from "../database/query.ts";
 import type { Transaction } from "../database/transaction.ts";
 import { ApiError, createValidationError } from "../http/api-error.ts";
-import { idSchema, normaliseLine } from "../http/fields.ts";
-import { createPage, decodeCursor, type Page } from "../http/paging.ts";
+import { createPage, decodeCursor, nameSortKeySchema, type Page } from "../http/paging.ts";
 import { assertValidCardFields } from "../people/card-fields.ts";
 import type { Invitation, InvitationQuery, NewInvitation } from "./schemas.ts";
 import { announceInvitations, type Invitee, sendInvitations } from "./send.ts";
-
-const sortKeySchema = z.tuple([z.string().overwrite(normaliseLine), idSchema]);
 
 const SELECT_INVITATIONS = sql`
 	select id, email, full_name, sort_name, employment_type, expires_on, card_number, sent_at,
@@ -34,7 +30,7 @@ export async function listInvitations(
 	organisationId: string,
 	{ cursor, limit, search }: InvitationQuery,
 ): Promise<Page<Invitation>> {
-	const after = decodeCursor(cursor, sortKeySchema);
+	const after = decodeCursor(cursor, nameSortKeySchema);
 	const text = sql`normalise_text(${search})`;
 	const rows = await queryRows<Invitation & { sortName: string }>(
 		transaction,

@@ -2,9 +2,10 @@ import sql from "sql-template-tag";
 import { recordAuditEntries } from "../audit/record.ts";
 import type { MemberCaller } from "../auth/authorisation.ts";
 import { findCallerLanguage } from "../auth/caller-language.ts";
-import { queryRow, queryRows } from "../database/query.ts";
+import { queryRows } from "../database/query.ts";
 import type { Transaction } from "../database/transaction.ts";
 import { queueMail } from "../mail/queue.ts";
+import { getOrganisationSummary } from "../organisation/summary.ts";
 import { createInvitationMail } from "./mail.ts";
 
 export interface Invitee {
@@ -30,10 +31,7 @@ export async function announceInvitations(
 	action: "invitation.create" | "invitation.resend",
 	invitees: Invitee[],
 ): Promise<void> {
-	const { name } = await queryRow<{ name: string }>(
-		transaction,
-		sql`select name from organisations where id = ${caller.organisationId}`,
-	);
+	const { name } = await getOrganisationSummary(transaction, caller.organisationId);
 	const fallbackLanguage = await findCallerLanguage(transaction);
 	await queueMail(
 		transaction,

@@ -16,7 +16,7 @@ export const cardFieldsSchema = z.object({
 	siteId: idSchema,
 	expiresOn: calendarDateSchema.describe("From today to 10 years ahead, when it changes."),
 });
-export type CardFields = z.infer<typeof cardFieldsSchema>;
+type CardFields = z.infer<typeof cardFieldsSchema>;
 
 /** The organisation's data that card fields are validated against. */
 export interface CardFieldContext {
@@ -40,12 +40,16 @@ export function getCardFieldContext(
 	);
 }
 
-export function getLatestExpiry(today: string): string {
+function getLatestExpiry(today: string): string {
 	return formatISO(addYears(parseISO(today), MAX_VALIDITY_YEARS), { representation: "date" });
 }
 
+interface ExpiryError extends FieldError {
+	code: "expiry_in_past" | "expiry_too_far";
+}
+
 /** Returns null if `expiresOn` is from `today` to 10 years later. */
-export function getExpiryError(expiresOn: string, today: string): FieldError | null {
+export function getExpiryError(expiresOn: string, today: string): ExpiryError | null {
 	const latestExpiry = getLatestExpiry(today);
 	if (expiresOn >= today && expiresOn <= latestExpiry) return null;
 	return {

@@ -18,6 +18,23 @@ export async function lockCardNumbers(
 	);
 }
 
+/** Returns those of `cardNumbers` that are on a card or reserved for one. */
+export async function getTakenCardNumbers(
+	transaction: Transaction,
+	organisationId: string,
+	cardNumbers: string[],
+): Promise<Set<string>> {
+	const isListed = sql`org_id = ${organisationId} and card_number = any (${cardNumbers})`;
+	const rows = await queryRows<{ cardNumber: string }>(
+		transaction,
+		sql`
+			select card_number from identity_records where ${isListed}
+			union all select card_number from card_proposals where ${isListed}
+			union all select card_number from invitations where ${isListed}`,
+	);
+	return new Set(rows.map(({ cardNumber }) => cardNumber));
+}
+
 function createRandomCardNumber(): string {
 	return String(randomInt(1, 10 ** CARD_NUMBER_DIGITS)).padStart(CARD_NUMBER_DIGITS, "0");
 }
@@ -33,18 +50,10 @@ export async function generateCardNumbers(
 	const cardNumbers = new Set<string>();
 	for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
 		const candidates = Array.from({ length: count + SPARE_CANDIDATE_COUNT }, createCandidate);
-		const rows = await queryRows<{ cardNumber: string }>(
-			transaction,
-			sql`
-				select unnest(${candidates}::text[]) as card_number
-				except select card_number from identity_records
-					where org_id = ${organisationId} and card_number = any (${candidates})
-				except select card_number from card_proposals
-					where org_id = ${organisationId} and card_number = any (${candidates})
-				except select card_number from invitations
-					where org_id = ${organisationId} and card_number = any (${candidates})`,
-		);
-		for (const { cardNumber } of rows) cardNumbers.add(cardNumber);
+		const takenNumbers = await getTakenCardNumbers(transaction, organisationId, candidates);
+		for (const candidate of candidates) {
+			if (!takenNumbers.has(candidate)) cardNumbers.add(candidate);
+		}
 		if (cardNumbers.size >= count) return [...cardNumbers].slice(0, count);
 	}
 	throw new Error(`Found ${cardNumbers.size} of ${count} free card numbers in ${organisationId}`);

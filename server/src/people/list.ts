@@ -1,10 +1,8 @@
 import sql, { join, type Sql } from "sql-template-tag";
-import { z } from "zod";
 import { queryRow, queryRows } from "../database/query.ts";
 import type { Transaction } from "../database/transaction.ts";
-import { idSchema, normaliseLine } from "../http/fields.ts";
-import { createPage, decodeCursor, type Page } from "../http/paging.ts";
-import { getCardFieldContext } from "./card-fields.ts";
+import { createPage, decodeCursor, nameSortKeySchema, type Page } from "../http/paging.ts";
+import { getOrganisationSummary } from "../organisation/summary.ts";
 import {
 	COUNT_LIMIT,
 	type PeopleCounts,
@@ -15,7 +13,6 @@ import {
 	personStateSchema,
 } from "./schemas.ts";
 
-const sortKeySchema = z.tuple([z.string().overwrite(normaliseLine), idSchema]);
 type SortKey = [sortName: string, membershipId: string];
 
 /**
@@ -35,7 +32,7 @@ export async function listPeople(
 	organisationId: string,
 	{ cursor, limit, ...filter }: PeopleQuery,
 ): Promise<Page<PersonSummary>> {
-	const after = decodeCursor(cursor, sortKeySchema);
+	const after = decodeCursor(cursor, nameSortKeySchema);
 	const rows = await queryRows<PersonSummary & { sortName: string }>(
 		transaction,
 		sql`
@@ -69,7 +66,7 @@ export async function countPeople(
 	transaction: Transaction,
 	organisationId: string,
 ): Promise<PeopleCounts> {
-	const { today } = await getCardFieldContext(transaction, organisationId);
+	const { today } = await getOrganisationSummary(transaction, organisationId);
 	const selectCount = (state: PersonState | null): Sql => {
 		const matches =
 			state === "missing_accreditation"

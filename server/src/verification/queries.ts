@@ -32,17 +32,6 @@ export function listRevocationEntries(
 	);
 }
 
-export async function getOfflineHours(
-	transaction: Transaction,
-	organisationId: string,
-): Promise<number> {
-	const { offlineHours } = await queryRow<{ offlineHours: number }>(
-		transaction,
-		sql`select offline_hours from organisations where id = ${organisationId}`,
-	);
-	return offlineHours;
-}
-
 export async function findScanPhoto(
 	transaction: Transaction,
 	scanId: string,

@@ -1,13 +1,9 @@
 import { ApiError } from "../http/api-error.ts";
 import { defineRoute, defineSingleCallRoute, type Route } from "../http/route.ts";
+import { getOrganisationSummary } from "../organisation/summary.ts";
 import { listPublicKeys } from "../qr-token/signing-keys.ts";
 import { recheckScan } from "./offline-scans.ts";
-import {
-	findScanPhoto,
-	getOfflineHours,
-	listRevocationEntries,
-	recordOfflineScans,
-} from "./queries.ts";
+import { findScanPhoto, listRevocationEntries, recordOfflineScans } from "./queries.ts";
 import {
 	offlineScansRequestSchema,
 	offlineScansResponseSchema,
@@ -53,12 +49,19 @@ export const verificationRoutes: Route[] = [
 		query: revocationListQuerySchema,
 		response: revocationListSchema,
 		handler: ({ query, caller, dependencies, runTransaction }) =>
-			runTransaction(async (transaction) => ({
-				serverTime: dependencies.clock.now().toISOString(),
-				publicKeys: listPublicKeys(dependencies.config.signingKeys),
-				offlineHours: await getOfflineHours(transaction, caller.organisationId),
-				entries: await listRevocationEntries(transaction, caller.organisationId, query.since),
-			})),
+			runTransaction(async (transaction) => {
+				const serverTime = dependencies.clock.now().toISOString();
+				const { id, offlineHours } = await getOrganisationSummary(
+					transaction,
+					caller.organisationId,
+				);
+				return {
+					serverTime,
+					offlineHours,
+					publicKeys: listPublicKeys(dependencies.config.signingKeys),
+					entries: await listRevocationEntries(transaction, id, query.since),
+				};
+			}),
 	}),
 	defineRoute({
 		operationId: "uploadOfflineScans",

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { accreditationSchema, cardSchema, cardStatusSchema } from "../cards/schemas.ts";
 import { idSchema, instantSchema } from "../http/fields.ts";
+import { publicKeysSchema } from "../qr-token/schemas.ts";
 
 const MAX_SCANS_PER_UPLOAD = 100;
 
@@ -81,7 +82,7 @@ export const revocationListSchema = z
 	.object({
 		serverTime: instantSchema,
 		offlineHours: z.int(),
-		publicKeys: z.array(z.object({ keyId: z.int(), publicKey: z.string() })),
+		publicKeys: publicKeysSchema,
 		entries: z.array(revocationEntrySchema),
 	})
 	.meta({ id: "RevocationList" });
