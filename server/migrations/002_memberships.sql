@@ -147,8 +147,8 @@ grant select (user_id, email, full_name, language, created_at), update (language
 create policy own_row on profiles using (user_id = (select get_user_id()));
 
 alter table sessions enable row level security;
-grant select, update (device_name, device_public_key) on sessions to crewmark_request;
-create policy own_rows on sessions using (user_id = (select get_user_id()));
+grant select on sessions to crewmark_request;
+create policy own_select on sessions for select using (user_id = (select get_user_id()));
 
 alter table memberships enable row level security;
 grant select, update (full_name, app_role, state, reject_reason, updated_at, decided_by, decided_at)

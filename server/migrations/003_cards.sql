@@ -185,7 +185,8 @@ alter table accreditations enable row level security;
 alter table card_proposals enable row level security;
 
 grant select, insert, update on sites, roles, identity_records to crewmark_request;
-grant select, insert, delete on site_requirements, photos to crewmark_request;
+grant select, insert on photos to crewmark_request;
+grant select, insert, delete on site_requirements to crewmark_request;
 grant select, insert, update, delete on accreditations, card_proposals to crewmark_request;
 
 create policy admin_all on sites using (org_id = (select get_authorised_org_id('admin')));

@@ -11,7 +11,7 @@ export type AppRole = z.infer<typeof appRoleSchema>;
 export const membershipStateSchema = z
 	.enum(["pending", "approved", "rejected", "removed"])
 	.meta({ id: "MembershipState" });
-export type MembershipState = z.infer<typeof membershipStateSchema>;
+type MembershipState = z.infer<typeof membershipStateSchema>;
 
 /** The lowest appRole of an approved membership that may call a route. */
 export type MemberAccess = AppRole;
@@ -31,7 +31,7 @@ export interface CallerRow {
 	appRole: AppRole | null;
 }
 
-export type UserCaller = AccessClaims & CallerRow;
+type UserCaller = AccessClaims & CallerRow;
 
 export interface MemberCaller extends UserCaller {
 	organisationId: string;

@@ -53,7 +53,7 @@ function hashCode({ authKey }: Dependencies, email: string, code: string) {
 	};
 }
 
-async function findLanguage({ ownerPool }: Dependencies, email: string): Promise<Language> {
+async function getMailLanguage({ ownerPool }: Dependencies, email: string): Promise<Language> {
 	const profile = await queryOptionalRow<{ language: Language }>(
 		ownerPool,
 		sql`select language from profiles where email = ${email}`,
@@ -71,7 +71,7 @@ export async function sendCode(
 	await consumeRateLimit(dependencies, CODE_REQUEST_LIMIT, email);
 
 	const code = String(randomInt(1_000_000)).padStart(6, "0");
-	const mailLanguage = language ?? (await findLanguage(dependencies, email));
+	const mailLanguage = language ?? (await getMailLanguage(dependencies, email));
 	try {
 		await mailer.send(renderMail(email, createCodeMail(code), mailLanguage));
 	} catch (error) {

@@ -15,7 +15,7 @@ export const employmentTypeSchema = z
 	.meta({ id: "EmploymentType" });
 export type EmploymentType = z.infer<typeof employmentTypeSchema>;
 
-export const expiryStateSchema = z
+const expiryStateSchema = z
 	.enum(["valid", "expiring", "expired"])
 	.meta({ id: "ExpiryState", description: "expiring: 30 days or fewer remain." });
 

@@ -60,7 +60,7 @@ export async function createOrganisation(
 	return organisation;
 }
 
-export async function findOrganisation(
+export async function resolveOrganisation(
 	transaction: Transaction,
 	nameOrId: string,
 ): Promise<Organisation> {

@@ -12,8 +12,8 @@ import {
 	type Admin,
 	addAdmin,
 	createOrganisation,
-	findOrganisation,
 	type NewOrganisation,
+	resolveOrganisation,
 } from "./organisations.ts";
 
 const SIGN_IN_HINT = 'can now sign in to the app with "E-mail me a code".';
@@ -87,7 +87,7 @@ export function createProgram(
 		.requiredOption("--organisation <name-or-id>", "the organisation's name or id")
 		.action(async (options: Admin & { organisation: string }) => {
 			const { name } = await runTransaction(async (transaction) => {
-				const organisation = await findOrganisation(transaction, options.organisation);
+				const organisation = await resolveOrganisation(transaction, options.organisation);
 				await addAdmin(transaction, organisation.id, options);
 				return organisation;
 			});

@@ -1,7 +1,7 @@
 import { pipeline } from "node:stream/promises";
 import { stringify } from "csv-stringify/sync";
 import type { Response } from "express";
-import { findCallerLanguage } from "../auth/caller-language.ts";
+import { getCallerLanguage } from "../auth/caller-language.ts";
 import type { Transaction, TransactionBody } from "../database/transaction.ts";
 import type { Language } from "../http/fields.ts";
 import type { BinaryResponse } from "../http/route.ts";
@@ -50,7 +50,7 @@ export async function streamCsv<Row>(
 	{ response, runTransaction }: StreamContext,
 	{ fileName, columns, listBatch }: CsvExport<Row>,
 ): Promise<void> {
-	const delimiter = DELIMITER_BY_LANGUAGE[await runTransaction(findCallerLanguage)];
+	const delimiter = DELIMITER_BY_LANGUAGE[await runTransaction(getCallerLanguage)];
 	const cellGetters = Object.values(columns);
 	const listBatchAfter = (lastRow?: Row): Promise<Row[]> =>
 		runTransaction((transaction) => listBatch(transaction, lastRow, BATCH_SIZE));

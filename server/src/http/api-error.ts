@@ -58,7 +58,7 @@ export const STATUS_BY_ERROR_CODE = {
 	import_has_errors: 422,
 } as const;
 
-export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
+type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
 
 const fieldErrorSchema = z
 	.object({

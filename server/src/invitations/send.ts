@@ -1,7 +1,7 @@
 import sql from "sql-template-tag";
 import { recordAuditEntries } from "../audit/record.ts";
 import type { MemberCaller } from "../auth/authorisation.ts";
-import { findCallerLanguage } from "../auth/caller-language.ts";
+import { getCallerLanguage } from "../auth/caller-language.ts";
 import { queryRows } from "../database/query.ts";
 import type { Transaction } from "../database/transaction.ts";
 import { queueMail } from "../mail/queue.ts";
@@ -32,7 +32,7 @@ export async function announceInvitations(
 	invitees: Invitee[],
 ): Promise<void> {
 	const { name } = await getOrganisationSummary(transaction, caller.organisationId);
-	const fallbackLanguage = await findCallerLanguage(transaction);
+	const fallbackLanguage = await getCallerLanguage(transaction);
 	await queueMail(
 		transaction,
 		caller.organisationId,

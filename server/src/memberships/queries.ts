@@ -25,7 +25,7 @@ export function listOwnMemberships(transaction: Transaction): Promise<Membership
 	);
 }
 
-export function getOwnMembership(transaction: Transaction, id: string): Promise<Membership> {
+function getOwnMembership(transaction: Transaction, id: string): Promise<Membership> {
 	return queryRow(transaction, sql`${SELECT_OWN_MEMBERSHIPS} and m.id = ${id}`);
 }
 

@@ -17,7 +17,7 @@ export function createDigestMail(
 			subject: `Expiring soon at ${organisationName}`,
 			paragraphs: [
 				`These cards and accreditations at ${organisationName} expire in the next 30 days:`,
-				"To see who is affected and renew their cards, open Crewmark and choose People, then Expiring.",
+				"To renew the cards, open Crewmark and choose People, then Expiring. Holders get their own reminders about their accreditations.",
 			],
 			listItems: lines.map(
 				({ accreditationName, expiringCount, withinWeekCount }) =>
@@ -28,7 +28,7 @@ export function createDigestMail(
 			subject: `Expirations à venir chez ${organisationName}`,
 			paragraphs: [
 				`Ces cartes et habilitations de ${organisationName} expirent dans les 30 prochains jours :`,
-				"Pour voir les personnes concernées et renouveler leurs cartes, ouvrez l’onglet Équipe de Crewmark.",
+				"Pour renouveler les cartes, ouvrez l’onglet Équipe de Crewmark. Les titulaires reçoivent leurs propres rappels pour leurs habilitations.",
 			],
 			listItems: lines.map(
 				({ accreditationName, expiringCount, withinWeekCount }) =>

@@ -3,7 +3,7 @@ export function removeAccents(text: string): string {
 }
 
 /** Lower-case letters and digits: "E-mail Address *" and "email_address" have the same key. */
-export function getWordingKey(text: string): string {
+function getWordingKey(text: string): string {
 	return removeAccents(text)
 		.toLowerCase()
 		.replace(/[^\p{Letter}\p{Number}]/gu, "");
