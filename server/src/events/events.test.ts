@@ -21,7 +21,18 @@ async function openSocket(url = server.url, options = {}) {
 	return { socket, closeCode, readEvent, authenticate };
 }
 
+/** A subscription's first read makes the listener receive the notifications of earlier commits. */
+async function flushNotifications(accessToken, url) {
+	const { socket, authenticate, readEvent, closeCode } = await openSocket(url);
+	authenticate(accessToken);
+	await readEvent();
+	socket.close();
+	await closeCode;
+}
+
 async function subscribe({ accessToken }, url = server.url, options = {}) {
+	// A late notification of the fixtures' own inserts would cause an additional card.changed.
+	await flushNotifications(accessToken, url);
 	const connection = await openSocket(url, options);
 	connection.authenticate(accessToken);
 	expect(await connection.readEvent()).toEqual({ type: "ready" });
