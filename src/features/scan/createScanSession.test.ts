@@ -9,7 +9,7 @@ const UNVERIFIABLE = { verdict: "unverifiable", reason: "snapshot_expired" };
 
 const token = vectors.tokens.live;
 /** Another code of the same card. */
-const rotatedToken = vectors.deviceProof.token;
+const otherToken = vectors.deviceProof.token;
 
 /** A session that has read `token`. `reportResult[index]` answers the check with that index. */
 function createStartedSession(result?) {
@@ -43,13 +43,41 @@ describe("readCode", () => {
 		expect(getState().scan).toMatchObject({ token: "another code", result: null });
 	});
 
-	it("keeps a Valid when the same card's code rotates", () => {
-		const { clock, readCode, reportResult } = createStartedSession(VALID);
-		clock.advance(30_000);
+	it("replaces a Valid with another code that names the same card", () => {
+		const { readCode, getState } = createStartedSession(VALID);
 
-		readCode(rotatedToken);
+		readCode(otherToken);
+
+		expect(getState().scan).toMatchObject({ token: otherToken, result: null });
+	});
+
+	it("keeps a Valid while its code stays in view", () => {
+		const { clock, readCode, reportResult } = createStartedSession(VALID);
+
+		for (let count = 0; count < 20; count++) {
+			clock.advance(1000);
+			readCode(token);
+		}
 
 		expect(reportResult).toHaveLength(1);
+	});
+
+	it("keeps a Valid when its code returns after 3 s out of view", () => {
+		const { clock, readCode, reportResult } = createStartedSession(VALID);
+		clock.advance(3000);
+
+		readCode(token);
+
+		expect(reportResult).toHaveLength(1);
+	});
+
+	it("checks a Valid's code again when it returns after 5 s out of view", () => {
+		const { clock, readCode, getState } = createStartedSession(VALID);
+		clock.advance(5000);
+
+		readCode(token);
+
+		expect(getState().scan).toMatchObject({ token, result: null });
 	});
 
 	it.each([INVALID, NOT_CLEARED, UNVERIFIABLE])(

@@ -7,7 +7,9 @@ import type { CheckScan, Scan, ScanResult } from "./scan";
 /** Longer than any Crewmark token, so text that is cut to this length is still `unknown`. */
 const MAX_TOKEN_LENGTH = 512;
 /** Time to move a code out of view after its result is dismissed. */
-const REPEAT_DELAY_MS = 1500;
+const DISMISSED_REPEAT_DELAY_MS = 1500;
+/** A code that returns later may be in another person's hand, or its card may have changed. */
+const DISPLAYED_REPEAT_DELAY_MS = 5000;
 
 type ScanSessionDependencies = Pick<Services, "clock" | "random"> & { checkScan: CheckScan };
 
@@ -56,16 +58,16 @@ export function createScanSession({
 				const { scan, lateRefusals } = get();
 				const token = text.slice(0, MAX_TOKEN_LENGTH);
 				const nowMs = clock.getMonotonicTimeMs();
-				const isRepeat = token === lastRead.token;
-				if (scan && isRepeat) lastRead.atMs = nowMs;
-				if (isRepeat && nowMs - lastRead.atMs < REPEAT_DELAY_MS) return;
-				// Only a Valid gives way to the next card without a tap.
+				const repeatDelayMs = scan ? DISPLAYED_REPEAT_DELAY_MS : DISMISSED_REPEAT_DELAY_MS;
+				const isLastToken = token === lastRead.token;
+				const isRepeat = isLastToken && nowMs - lastRead.atMs < repeatDelayMs;
+				if (scan && isLastToken) lastRead.atMs = nowMs;
+				if (isRepeat) return;
+				// Only a Valid gives way to the next code without a tap.
 				if (lateRefusals.length > 0 || (scan && scan.result?.verdict !== "valid")) return;
 
 				lastRead = { token, atMs: nowMs };
 				const payload = decodeQrToken(token)?.payload ?? null;
-				// The code rotates while its holder is still in front of the camera.
-				if (payload && payload.cardId === scan?.payload?.cardId) return;
 				startScan({ scanId: random.createUuid(), token, payload, site, result: null });
 			},
 			dismissScan: () => set({ scan: null }),
