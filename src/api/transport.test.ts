@@ -74,3 +74,17 @@ it("decodes the problem details of a failed download", async () => {
 
 	expect(getProblem(error)).toEqual({ code: "unauthenticated" });
 });
+
+it("ignores the serverTime of a response that waited while the app was suspended", async () => {
+	jest.useFakeTimers();
+	const { sendRequest, onServerTime } = createTestTransport();
+
+	await sendRequest({
+		async adapter() {
+			jest.setSystemTime(Date.now() + 3_600_000);
+			return { data: { serverTime: "1970-01-01T00:00:05Z" } };
+		},
+	});
+
+	expect(onServerTime).not.toHaveBeenCalled();
+});

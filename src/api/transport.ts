@@ -15,7 +15,7 @@ export type SendRequest = (config: AxiosRequestConfig) => Promise<AxiosResponse>
 export interface TransportListener {
 	/** Called after every request that the caller did not cancel. */
 	onReachabilityChange(isReachable: boolean): void;
-	/** Called for every response that has a `serverTime` field. */
+	/** Called for every response that has a `serverTime` field and is recent. */
 	onServerTime(serverTimeMs: number): void;
 }
 
@@ -54,10 +54,13 @@ async function sendDownload(config: AxiosRequestConfig): Promise<AxiosResponse> 
 export function createTransport(listener: TransportListener): SendRequest {
 	return async function sendRequest(config) {
 		try {
+			const startMs = Date.now();
 			const isDownload = config.responseType === "blob";
 			const response = await (isDownload ? sendDownload(config) : sendWithDeadline(config));
 			const serverTime: unknown = response.data?.serverTime;
-			if (typeof serverTime === "string") listener.onServerTime(Date.parse(serverTime));
+			// iOS can deliver a response hours later, when the suspended app resumes.
+			const isRecent = Date.now() - startMs <= REQUEST_TIMEOUT_MS;
+			if (typeof serverTime === "string" && isRecent) listener.onServerTime(Date.parse(serverTime));
 			listener.onReachabilityChange(true);
 			return response;
 		} catch (error) {
