@@ -97,3 +97,36 @@ it("keeps the session while the keychain is locked", async () => {
 
 	expect(onSessionExpired).not.toHaveBeenCalled();
 });
+
+describe("clearTokens during a refresh", () => {
+	async function clearDuringRefresh() {
+		const { manager, sendRefresh } = await createSignedInManager();
+		let refresh: Promise<unknown>;
+		const resolveRequest = await new Promise((reportRequest) => {
+			sendRefresh.mockImplementationOnce(() => new Promise(reportRequest));
+			refresh = manager.getAccessToken("a", "access-0").catch(() => {});
+		});
+		void manager.clearTokens();
+		await new Promise(setImmediate);
+
+		function finishRefresh() {
+			resolveRequest({ data: { accessToken: "late", refreshToken: "late", organisationId: "a" } });
+			return refresh;
+		}
+		return { manager, finishRefresh };
+	}
+
+	it("removes the refreshToken without waiting for the response", async () => {
+		const { manager } = await clearDuringRefresh();
+
+		expect(await manager.hasRefreshToken()).toBe(false);
+	});
+
+	it("discards the response's refreshToken", async () => {
+		const { manager, finishRefresh } = await clearDuringRefresh();
+
+		await finishRefresh();
+
+		expect(await manager.hasRefreshToken()).toBe(false);
+	});
+});

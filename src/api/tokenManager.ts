@@ -1,4 +1,5 @@
 import { isAxiosError } from "axios";
+import { createSerialQueue } from "@/services/createSerialQueue";
 import type { KeychainService } from "@/services/Services";
 import type { ApiClient } from "./client";
 import { refreshSession } from "./generated/sdk.gen";
@@ -11,7 +12,7 @@ export type Tokens = RefreshSessionResponse;
 export interface TokenManager {
 	hasRefreshToken(): Promise<boolean>;
 	storeTokens(tokens: Tokens): Promise<void>;
-	/** Returns the refresh token that was stored. */
+	/** Does not wait for a refresh in flight. Returns the refresh token that was stored. */
 	clearTokens(): Promise<string | null>;
 	/** A null `organisationId` accepts a token for any organisation, or for none. */
 	getAccessToken(organisationId: string | null, rejectedToken?: string): Promise<string>;
@@ -30,13 +31,13 @@ export function createTokenManager(options: TokenManagerOptions): TokenManager {
 	const { publicClient, keychain } = options;
 	const accessTokens = new Map<string | null, string>();
 	const pendingRefreshes = new Map<string | null, Promise<string>>();
-	let lastTask: Promise<unknown> = Promise.resolve();
-
 	// Serialises every use of the refresh token: sending a superseded one revokes the session.
-	function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-		const result = lastTask.then(task);
-		lastTask = result.catch(() => {});
-		return result;
+	const enqueueTask = createSerialQueue();
+	/** True from `clearTokens` to the next `storeTokens`. */
+	let isCleared = false;
+
+	function assertNotCleared(): void {
+		if (isCleared) throw new Error("The session ended: clearTokens() was called");
 	}
 
 	async function saveTokens(tokens: Tokens): Promise<void> {
@@ -66,6 +67,7 @@ export function createTokenManager(options: TokenManagerOptions): TokenManager {
 
 	async function refreshAccessToken(organisationId: string | null): Promise<string> {
 		const tokens = await requestTokens(organisationId);
+		assertNotCleared();
 		await saveTokens(tokens);
 		if (organisationId !== null && tokens.organisationId !== organisationId) {
 			options.onMembershipMissing();
@@ -78,17 +80,20 @@ export function createTokenManager(options: TokenManagerOptions): TokenManager {
 		hasRefreshToken: async () => (await keychain.getItem(REFRESH_TOKEN_KEY)) !== null,
 		storeTokens: (tokens) =>
 			enqueueTask(() => {
+				isCleared = false;
 				accessTokens.clear();
 				return saveTokens(tokens);
 			}),
-		clearTokens: () =>
-			enqueueTask(async () => {
-				accessTokens.clear();
-				const refreshToken = await keychain.getItem(REFRESH_TOKEN_KEY);
-				await keychain.removeItem(REFRESH_TOKEN_KEY);
-				return refreshToken;
-			}),
+		async clearTokens() {
+			isCleared = true;
+			accessTokens.clear();
+			const refreshToken = await keychain.getItem(REFRESH_TOKEN_KEY);
+			await keychain.removeItem(REFRESH_TOKEN_KEY);
+			return refreshToken;
+		},
+
 		async getAccessToken(organisationId, rejectedToken) {
+			assertNotCleared();
 			const accessToken = findUsableToken(organisationId, rejectedToken);
 			if (accessToken !== null) return accessToken;
 			// Concurrent callers share one refresh and its outcome.

@@ -1,4 +1,5 @@
 import { base64, utf8 } from "@scure/base";
+import { createSerialQueue, type SerialQueue } from "@/services/createSerialQueue";
 import type { Services } from "@/services/Services";
 
 const KEY_BYTES = 32;
@@ -22,15 +23,12 @@ interface Envelope<Content> {
 }
 
 // By file name, so that a wipe also waits for a write made through another EncryptedFile object.
-const lastTasks = new Map<string, Promise<unknown>>();
+const queuesByName = new Map<string, SerialQueue>();
 
 function enqueueTask<Result>(name: string, task: () => Promise<Result>): Promise<Result> {
-	const result = (lastTasks.get(name) ?? Promise.resolve()).then(task);
-	lastTasks.set(
-		name,
-		result.catch(() => {}),
-	);
-	return result;
+	const enqueue = queuesByName.get(name) ?? createSerialQueue();
+	queuesByName.set(name, enqueue);
+	return enqueue(task);
 }
 
 function getKeyName(name: string): string {

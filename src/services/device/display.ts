@@ -1,8 +1,8 @@
 import * as Brightness from "expo-brightness";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { Platform } from "react-native";
+import { createSerialQueue } from "../createSerialQueue";
 import type { AppStateService, DisplayService } from "../Services";
-import { createSerialQueue } from "./createSerialQueue";
 
 const KEEP_AWAKE_TAG = "fullBrightness";
 

@@ -1,6 +1,6 @@
 import * as SecureStore from "expo-secure-store";
+import { createSerialQueue } from "../createSerialQueue";
 import type { KeychainService, PreferencesService } from "../Services";
-import { createSerialQueue } from "./createSerialQueue";
 
 const OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 /** SecureStore cannot enumerate its items, so this item lists their keys. */

@@ -1,7 +1,7 @@
-type Enqueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+export type SerialQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Runs tasks one at a time, in call order. A rejected task does not affect later ones. */
-export function createSerialQueue(): Enqueue {
+export function createSerialQueue(): SerialQueue {
 	let lastTask: Promise<unknown> = Promise.resolve();
 	return (task) => {
 		const result = lastTask.then(task, task);
