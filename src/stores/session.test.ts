@@ -2,6 +2,7 @@ import { removePerson, signOutPerson } from "@/api/generated/sdk.gen";
 import { createSignedInStores, createTestServices } from "@/test/renderApp";
 import { createSeededOrganisation, createSignedInClient } from "../../dev/testing/testApi";
 import { createStores } from "./createStores";
+import { createEncryptedFile } from "./encryptedFile";
 import { createMembershipFile } from "./membershipFiles";
 
 async function signInHolder() {
@@ -38,6 +39,16 @@ it("restores the session on a second attempt after the keychain was locked", asy
 	await session.restore();
 
 	expect(session.store.getState().status).toBe("signedIn");
+});
+
+it("loads the account from the server when the session file has another formatVersion", async () => {
+	const { services, holder } = await signInHolder();
+	await createEncryptedFile(services, "session", 0).write({});
+	const { session } = createStores(services);
+
+	await session.restore();
+
+	expect(session.store.getState()).toMatchObject({ account: { email: holder.email } });
 });
 
 it("leaves no file after sign-out", async () => {

@@ -102,7 +102,8 @@ export function createSession(services: Services, api: Api): Session {
 			await endSession(false);
 			return;
 		}
-		const storedSession = await file.read();
+		// A file of another formatVersion is replaced from the server.
+		const storedSession = await file.read().catch(() => null);
 		if (!storedSession) return loadAccount(null);
 		store.setState({ status: "signedIn", ...storedSession }, true);
 		// Offline, the stored account stands until the next reload.
