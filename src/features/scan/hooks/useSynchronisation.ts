@@ -1,6 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
+import { useServices } from "@/services/ServicesContext";
 import { useStores } from "@/stores/StoresContext";
+
+/** A 5xx on one route and a success on another would otherwise trigger each other without pause. */
+const MIN_RECONNECTION_INTERVAL_MS = 5000;
 
 /**
  * Runs `synchronise` on mount, on foreground, when the server becomes reachable again, and every
@@ -11,6 +15,7 @@ export function useSynchronisation(
 	synchronise: (signal: AbortSignal) => Promise<unknown>,
 	intervalMs?: number,
 ): void {
+	const { clock } = useServices();
 	const { connection } = useStores();
 	const { refetch } = useQuery({
 		queryKey: ["synchronisation", name],
@@ -20,13 +25,14 @@ export function useSynchronisation(
 		meta: { isSilent: true },
 	});
 
-	useEffect(
-		() =>
-			connection.subscribe((state, previousState) => {
-				if (state.isServerReachable && !previousState.isServerReachable) {
-					void refetch({ cancelRefetch: false });
-				}
-			}),
-		[connection, refetch],
-	);
+	useEffect(() => {
+		let nextRunAtMs = 0;
+		return connection.subscribe((state, previousState) => {
+			const hasReconnected = state.isServerReachable && !previousState.isServerReachable;
+			const nowMs = clock.getMonotonicTimeMs();
+			if (!hasReconnected || nowMs < nextRunAtMs) return;
+			nextRunAtMs = nowMs + MIN_RECONNECTION_INTERVAL_MS;
+			void refetch({ cancelRefetch: false });
+		});
+	}, [clock, connection, refetch]);
 }
