@@ -43,6 +43,8 @@ begin
   -- Without this lock, two organisations that complete at once each see the other's membership,
   -- and the profile stays.
   select email into member_email from profiles where user_id = request.user_id for update;
+  -- Sessions before cards, in the order of revoke_sessions.
+  perform from sessions where user_id = request.user_id for update;
 
   -- Cascades to cards, photos, accreditations and audit reasons. record_card_deletion adds the
   -- card to the revocation list.

@@ -8,6 +8,7 @@ import {
 	type TestMember,
 	type TestOrganisation,
 } from "../../test/fixtures.ts";
+import { interleaveTransaction } from "../../test/locks.ts";
 import { setUpTestServer } from "../../test/test-server.ts";
 import { runJob } from "../jobs/runner.ts";
 import { completeDueDeletionsJob } from "./completion-job.ts";
@@ -129,6 +130,19 @@ describe("POST /deletion-requests/:id/complete", () => {
 		const holder = await deleteHolder();
 
 		expect((await holder.client.get("/me")).status).toBe(401);
+	});
+
+	it("does not deadlock with a revocation of the person's session", async () => {
+		const holder = await organisation.createHolder();
+		await requestDeletion(holder);
+
+		const response = await interleaveTransaction(server, {
+			lockingStatement: sql`select from sessions where id = ${holder.sessionId} for update`,
+			sendRequest: () => completeRequest(holder),
+			concurrentStatement: sql`select revoke_sessions(${holder.userId}, ${[holder.sessionId]})`,
+		});
+
+		expect(response.status).toBe(200);
 	});
 
 	it("puts the card on the revocation list", async () => {
