@@ -121,11 +121,10 @@ declare
   target_org_id uuid;
   new_photo_id uuid;
 begin
-  -- The row lock orders this against an approval, and the new updated_at shows an admin who
-  -- reviewed the previous photo that the request changed.
-  update memberships set updated_at = get_current_time()
+  -- The row lock orders this against an approval.
+  select org_id into target_org_id from memberships
   where id = target_membership_id and user_id = get_user_id() and state = 'pending'
-  returning org_id into target_org_id;
+  for no key update;
   if not found then return null; end if;
 
   insert into photos (org_id, membership_id, jpeg, thumbnail_jpeg)

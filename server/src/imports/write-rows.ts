@@ -86,10 +86,8 @@ async function updatePeople(
 			update invitations i ${SET_CARD_DETAILS}, full_name = "fullName" from ${source}
 			where i.id = person.id and i.id = any (${ids})`,
 	);
-	// An applicant's row is always written: its updated_at tells a reviewer that it changed.
 	await update(
-		({ kind, changedFields }) =>
-			kind === "proposal" || (kind !== "invitation" && changedFields.includes("fullName")),
+		({ kind, changedFields }) => kind !== "invitation" && changedFields.includes("fullName"),
 		(source, ids) => sql`
 			update memberships m set full_name = "fullName" from ${source}
 			where m.id = person.id and m.id = any (${ids})`,
