@@ -10,9 +10,11 @@ import {
 	type FakeNetwork,
 } from "./deviceState";
 import {
+	createFakeAppearance,
 	createFakeDisplay,
 	createFakeHaptics,
 	createFakeSharing,
+	type FakeAppearance,
 	type FakeDisplay,
 	type FakeHaptics,
 	type FakeSharing,
@@ -54,6 +56,7 @@ export interface FakeServicesOptions {
 }
 
 export interface FakeServices extends Services {
+	appearance: FakeAppearance;
 	appState: FakeAppState;
 	camera: FakeCamera;
 	clock: FakeClock;
@@ -76,7 +79,8 @@ export function createFakeServices(options: FakeServicesOptions = {}): FakeServi
 		languageTags = ["en-GB"],
 	} = options;
 	return {
-		appInfo: { apiUrl, version: "1.0.0", deviceName: "Preview phone", platform: "ios" },
+		appearance: createFakeAppearance(),
+		appInfo: { apiUrl, version: "1.0.0", deviceName: "Preview phone" },
 		appState: createFakeAppState(),
 		camera: createFakeCamera(options.camera),
 		cipher: createFakeCipher(),

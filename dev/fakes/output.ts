@@ -1,18 +1,53 @@
 import type {
+	AppearanceService,
 	DisplayService,
 	HapticEffect,
 	HapticsService,
 	SharedFile,
 	SharingService,
+	ThemePreference,
 } from "@/services/Services";
+
+export interface FakeAppearance extends AppearanceService {
+	theme: ThemePreference;
+	rootBackgroundColor: string | null;
+	isSplashScreenVisible: boolean;
+}
+
+export function createFakeAppearance(): FakeAppearance {
+	const appearance: FakeAppearance = {
+		theme: "system",
+		rootBackgroundColor: null,
+		isSplashScreenVisible: true,
+		setTheme(theme) {
+			appearance.theme = theme;
+		},
+		setRootBackgroundColor(color) {
+			appearance.rootBackgroundColor = color;
+		},
+		hideSplashScreen() {
+			appearance.isSplashScreenVisible = false;
+		},
+	};
+	return appearance;
+}
 
 export interface FakeDisplay extends DisplayService {
 	isFullBrightness(): boolean;
+	isKeepAwakeRequested(): boolean;
 }
 
 export function createFakeDisplay(): FakeDisplay {
 	const requests = new Set<symbol>();
+	let isKeepAwakeRequested = false;
 	return {
+		isKeepAwakeRequested: () => isKeepAwakeRequested,
+		requestKeepAwake() {
+			isKeepAwakeRequested = true;
+			return () => {
+				isKeepAwakeRequested = false;
+			};
+		},
 		isFullBrightness: () => requests.size > 0,
 		requestFullBrightness() {
 			const request = Symbol();

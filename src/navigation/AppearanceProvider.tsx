@@ -4,17 +4,26 @@ import { useColorScheme } from "react-native";
 import { resolveLanguage, setLanguage } from "@/i18n";
 import { useServices } from "@/services/ServicesContext";
 import { usePreference } from "@/stores/StoresContext";
-import { ThemeProvider, useAppFonts } from "@/theme";
+import { ThemeProvider, useAppFonts, useTheme } from "@/theme";
+
+/** Matches the status bar and the native root view to the theme. */
+function SystemViews(): ReactElement {
+	const { appearance } = useServices();
+	const { colorScheme, colors } = useTheme();
+	useLayoutEffect(() => appearance.setRootBackgroundColor(colors.background), [appearance, colors]);
+	return <StatusBar style={colorScheme === "dark" ? "light" : "dark"} />;
+}
 
 /** Applies the theme and language preferences, and renders `children` once the fonts are loaded. */
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactElement {
-	const { locale } = useServices();
+	const { appearance, locale } = useServices();
 	const areFontsLoaded = useAppFonts();
 	const theme = usePreference("theme");
 	const language = usePreference("language");
 	const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
 	const colorScheme = theme === "system" ? systemScheme : theme;
 
+	useLayoutEffect(() => appearance.setTheme(theme), [appearance, theme]);
 	useLayoutEffect(() => {
 		const [systemLanguageTag = "en"] = locale.getLanguageTags();
 		setLanguage(language === "system" ? resolveLanguage(systemLanguageTag) : language);
@@ -22,7 +31,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
 
 	return (
 		<ThemeProvider colorScheme={colorScheme}>
-			<StatusBar style={colorScheme === "dark" ? "light" : "dark"} />
+			<SystemViews />
 			{areFontsLoaded && children}
 		</ThemeProvider>
 	);

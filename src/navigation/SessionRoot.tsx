@@ -1,9 +1,10 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useStore } from "zustand";
 import { ErrorBoundary, ErrorState, Screen, ToastViewport } from "@/components/ui";
 import { CardProvider } from "@/features/card/CardProvider";
 import { LockGate } from "@/features/lock/LockGate";
 import { ScanSynchroniser } from "@/features/scan/ScanSynchroniser";
+import { useServices } from "@/services/ServicesContext";
 import type { ActiveAccount } from "@/stores/AccountContext";
 import { useStores } from "@/stores/StoresContext";
 import type { SessionState } from "@/stores/session";
@@ -25,11 +26,16 @@ function getScopeKey(activeAccount: ActiveAccount | null): string {
 }
 
 export function SessionRoot(): ReactElement {
+	const { appearance } = useServices();
 	const { session } = useStores();
 	const state = useStore(session.store);
+	const isRestoring = state.status === "restoring";
 	useDeviceEvents();
+	useEffect(() => {
+		if (!isRestoring) appearance.hideSplashScreen();
+	}, [appearance, isRestoring]);
 
-	if (state.status === "restoring") return <Screen>{null}</Screen>;
+	if (isRestoring) return <Screen>{null}</Screen>;
 	if (state.status === "restoreFailed") {
 		return (
 			<Screen>

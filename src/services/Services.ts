@@ -3,6 +3,7 @@ import type { StyleProp, ViewStyle } from "react-native";
 
 /** Everything that the app needs from the device. The entry point passes it to `<App>`. */
 export interface Services {
+	appearance: AppearanceService;
 	appInfo: AppInfo;
 	appState: AppStateService;
 	camera: CameraService;
@@ -26,13 +27,24 @@ export interface Services {
 
 export type Unsubscribe = () => void;
 
+export type ThemePreference = "system" | "light" | "dark";
+
+/** What the system draws for the app. */
+export interface AppearanceService {
+	/** Applies to keyboards, date pickers and other system views. */
+	setTheme(theme: ThemePreference): void;
+	/** The root view shows during screen transitions and keyboard animations. */
+	setRootBackgroundColor(color: string): void;
+	/** The splash screen stays until this is called. */
+	hideSplashScreen(): void;
+}
+
 export interface AppInfo {
 	/** Base URL of the server, without a trailing slash. */
 	apiUrl: string;
 	version: string;
 	/** Model name for the list of signed-in devices, such as "iPhone 15". */
 	deviceName: string;
-	platform: "ios" | "android";
 }
 
 /** `inactive` is iOS only: the app switcher or a system prompt covers the app. */
@@ -50,7 +62,7 @@ export interface ClockService {
 	getMonotonicTimeMs(): number;
 }
 
-export interface LocaleService {
+interface LocaleService {
 	/** BCP 47 tags, most preferred first. */
 	getLanguageTags(): string[];
 }
@@ -120,9 +132,11 @@ export interface DisplayService {
 	 * The user's brightness is restored whenever the app is not active.
 	 */
 	requestFullBrightness(): () => void;
+	/** Keeps the screen awake until the returned function is called. One caller at a time. */
+	requestKeepAwake(): () => void;
 }
 
-export type HapticEffect = "tap" | "selection" | "success" | "warning" | "error";
+export type HapticEffect = "tap" | "selection" | "heavyImpact" | "success" | "warning" | "error";
 
 export interface HapticsService {
 	play(effect: HapticEffect): void;
@@ -198,13 +212,13 @@ export interface DatePickerService {
 	Dialog: ComponentType<DatePickerDialogProps>;
 }
 
-export interface DocumentOptions {
+interface DocumentOptions {
 	mimeTypes: string[];
 	/** A larger file is reported as `tooLarge` without being read. */
 	maxBytes: number;
 }
 
-export type DocumentResult =
+type DocumentResult =
 	| { status: "picked"; name: string; bytes: Uint8Array }
 	| { status: "tooLarge"; name: string }
 	| { status: "cancelled" };

@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import type { Language } from "@/i18n";
-import type { PreferencesService } from "@/services/Services";
+import type { PreferencesService, ThemePreference } from "@/services/Services";
 
 /** Stored unencrypted. Change them with `setState`. */
 export interface Preferences {
-	theme: "system" | "light" | "dark";
+	theme: ThemePreference;
 	language: "system" | Language;
 	/** The site that the verifier selected on Scan, by organisation id. */
 	scanSiteIds: Record<string, string | null>;

@@ -65,6 +65,15 @@ it("releases the camera on Settings, and reads again on return", async () => {
 	expect(await screen.findByText("Amara Okafor")).toBeOnTheScreen();
 });
 
+it("keeps the screen awake only while the camera is open", async () => {
+	const { display } = await openScan();
+	await waitFor(() => expect(display.isKeepAwakeRequested()).toBe(true));
+
+	await openTab("Settings");
+
+	expect(display.isKeepAwakeRequested()).toBe(false);
+});
+
 it("turns the torch on", async () => {
 	const { camera } = await openScan();
 

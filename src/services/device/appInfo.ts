@@ -12,11 +12,9 @@ export function parseApiUrl(apiUrl: string | undefined, isReleaseBuild: boolean)
 }
 
 export function getAppInfo(): AppInfo {
-	const platform = Platform.OS === "ios" ? "ios" : "android";
 	return {
 		apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL, !__DEV__),
 		version: nativeApplicationVersion ?? "",
-		deviceName: modelName ?? (platform === "ios" ? "iPhone" : "Android"),
-		platform,
+		deviceName: modelName ?? (Platform.OS === "ios" ? "iPhone" : "Android"),
 	};
 }

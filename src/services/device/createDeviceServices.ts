@@ -1,5 +1,6 @@
 import { getLocales } from "expo-localization";
 import type { Services } from "../Services";
+import { createAppearance } from "./appearance";
 import { getAppInfo } from "./appInfo";
 import { appState } from "./appState";
 import { camera } from "./camera";
@@ -21,6 +22,7 @@ import { createSharing } from "./sharing";
 export function createDeviceServices(): Services {
 	const preferences = createPreferences();
 	return {
+		appearance: createAppearance(),
 		appInfo: getAppInfo(),
 		appState,
 		camera,

@@ -82,3 +82,13 @@ it("restores the user's brightness after overlapping requests", async () => {
 
 	expect(mockScreen.brightness).toBe(USER_BRIGHTNESS);
 });
+
+it("releases the tag that requestKeepAwake activated", async () => {
+	const releaseRequest = createDisplay(createFakeAppState()).requestKeepAwake();
+
+	releaseRequest();
+	await flushPromises();
+
+	expect(activateKeepAwakeAsync).toHaveBeenCalledWith("keepAwake");
+	expect(deactivateKeepAwake).toHaveBeenCalledWith("keepAwake");
+});

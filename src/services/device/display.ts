@@ -4,7 +4,9 @@ import { Platform } from "react-native";
 import { createSerialQueue } from "../createSerialQueue";
 import type { AppStateService, DisplayService } from "../Services";
 
-const KEEP_AWAKE_TAG = "fullBrightness";
+/** The screen stays awake while either tag is active. */
+const BRIGHTNESS_TAG = "fullBrightness";
+const KEEP_AWAKE_TAG = "keepAwake";
 
 export function createDisplay(appState: AppStateService): DisplayService {
 	const enqueue = createSerialQueue();
@@ -14,7 +16,7 @@ export function createDisplay(appState: AppStateService): DisplayService {
 
 	async function overrideBrightness(): Promise<void> {
 		userBrightness = await Brightness.getBrightnessAsync();
-		await Promise.all([Brightness.setBrightnessAsync(1), activateKeepAwakeAsync(KEEP_AWAKE_TAG)]);
+		await Promise.all([Brightness.setBrightnessAsync(1), activateKeepAwakeAsync(BRIGHTNESS_TAG)]);
 	}
 
 	async function restoreBrightness(brightness: number): Promise<void> {
@@ -24,7 +26,7 @@ export function createDisplay(appState: AppStateService): DisplayService {
 			Platform.OS === "android"
 				? Brightness.restoreSystemBrightnessAsync()
 				: Brightness.setBrightnessAsync(brightness),
-			deactivateKeepAwake(KEEP_AWAKE_TAG),
+			deactivateKeepAwake(BRIGHTNESS_TAG),
 		]);
 	}
 
@@ -39,6 +41,11 @@ export function createDisplay(appState: AppStateService): DisplayService {
 	appState.subscribe(updateBrightness);
 
 	return {
+		requestKeepAwake() {
+			enqueue(() => activateKeepAwakeAsync(KEEP_AWAKE_TAG)).catch(console.warn);
+			return () => void enqueue(() => deactivateKeepAwake(KEEP_AWAKE_TAG)).catch(console.warn);
+		},
+
 		requestFullBrightness() {
 			const request = Symbol();
 			requests.add(request);

@@ -10,6 +10,7 @@ import type { HapticEffect, HapticsService } from "../Services";
 const EFFECT_PLAYERS: Record<HapticEffect, () => Promise<void>> = {
 	tap: () => impactAsync(ImpactFeedbackStyle.Light),
 	selection: () => selectionAsync(),
+	heavyImpact: () => impactAsync(ImpactFeedbackStyle.Heavy),
 	success: () => notificationAsync(NotificationFeedbackType.Success),
 	warning: () => notificationAsync(NotificationFeedbackType.Warning),
 	error: () => notificationAsync(NotificationFeedbackType.Error),

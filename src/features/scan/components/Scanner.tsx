@@ -14,11 +14,11 @@ import type { ScanSession } from "../createScanSession";
 import { useQueueUpload } from "../hooks/useQueueUpload";
 import { useScanSite } from "../hooks/useScanSite";
 import { useVerifierSnapshot } from "../hooks/useVerifierSnapshot";
+import { AimingGuide } from "./AimingGuide";
 import { ResultSheet } from "./ResultSheet";
 import { SiteSelector } from "./SiteSelector";
 import { SynchronisationStatus } from "./SynchronisationStatus";
 import { usePillStyles } from "./usePillStyles";
-import { Viewfinder } from "./Viewfinder";
 
 const SYNCHRONISATION_INTERVAL_MS = 60_000;
 
@@ -30,7 +30,8 @@ export function Scanner({ session, onCameraError }: ScannerProps): ReactElement 
 	const styles = useStyles();
 	const pillStyles = usePillStyles();
 	const { top } = useSafeAreaInsets();
-	const { ScannerView } = useServices().camera;
+	const { camera, display } = useServices();
+	const { ScannerView } = camera;
 	const { scan, readCode, dismissScan } = useStore(session);
 	const scanSite = useScanSite();
 	const [isTorchOn, setIsTorchOn] = useState(false);
@@ -39,6 +40,8 @@ export function Scanner({ session, onCameraError }: ScannerProps): ReactElement 
 	const { data: snapshot } = useVerifierSnapshot(SYNCHRONISATION_INTERVAL_MS);
 	useQueueUpload(SYNCHRONISATION_INTERVAL_MS);
 	useEffect(warmUpEd25519, []);
+	// A queue of valid cards needs no touch, so the screen would otherwise turn off.
+	useEffect(() => display.requestKeepAwake(), [display]);
 	useEffect(() => dismissScan, [dismissScan]);
 
 	return (
@@ -68,7 +71,7 @@ export function Scanner({ session, onCameraError }: ScannerProps): ReactElement 
 				/>
 			</View>
 			<View style={[styles.guide, scan && styles.hidden]} aria-hidden={scan !== null}>
-				<Viewfinder />
+				<AimingGuide />
 				<View style={pillStyles.pill}>
 					<View style={styles.hintDot} />
 					<Text variant="calloutStrong" color="onCameraControl" style={pillStyles.label}>

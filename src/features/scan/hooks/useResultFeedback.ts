@@ -9,7 +9,7 @@ import type { Scan, Verdict } from "../scan";
 const HAPTIC_EFFECTS: Record<Verdict, HapticEffect> = {
 	valid: "success",
 	notCleared: "warning",
-	unverifiable: "warning",
+	unverifiable: "heavyImpact",
 	invalid: "error",
 };
 

@@ -8,7 +8,7 @@ const CORNERS_PATH =
 	"M2 46V24Q2 2 24 2H46 M210 2H232Q254 2 254 24V46 M254 210V232Q254 254 232 254H210 M46 254H24Q2 254 2 232V210";
 
 /** A guide only: the camera reads a code anywhere in its image. */
-export function Viewfinder(): ReactElement {
+export function AimingGuide(): ReactElement {
 	const { colors } = useTheme();
 	const { height } = useWindowDimensions();
 	const size = Math.min(MAX_SIZE, height / 3);
