@@ -3,7 +3,7 @@ import { useApiClient } from "./ApiClientContext";
 import { createJpegDataUri, readDownloadBody } from "./binary";
 import type { ApiClient } from "./client";
 
-export type PhotoSize = "full" | "thumbnail";
+type PhotoSize = "full" | "thumbnail";
 
 /** Goes through the API client, because an image view would keep an unencrypted disk cache. */
 export async function fetchPhotoUri(

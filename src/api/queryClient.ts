@@ -20,7 +20,7 @@ declare module "@tanstack/react-query" {
 }
 
 /** `retry` is present when repeating the request may succeed. */
-export type ReportFailure = (error: unknown, retry?: () => void) => void;
+type ReportFailure = (error: unknown, retry?: () => void) => void;
 
 export function createQueryClient(reportFailure: ReportFailure): QueryClient {
 	function handleError(

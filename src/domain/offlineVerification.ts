@@ -4,7 +4,7 @@ import type { QrTokenPayload } from "./qrTokenPayload";
 
 const MS_PER_HOUR = 3_600_000;
 
-export type RevocationEntry = {
+type RevocationEntry = {
 	cardId: string;
 	version: number;
 	status: "active" | "suspended" | "revoked";

@@ -14,7 +14,7 @@ export type ServerPublicKey = { keyId: number; publicKey: string };
 export type QrTokenFailureReason = "unknown" | "bad_signature" | "token_expired";
 
 /** `payload` is present only when every signature holds and the organisation matches. */
-export type QrTokenVerification =
+type QrTokenVerification =
 	| { reason: null | "token_expired"; payload: QrTokenPayload }
 	| { reason: "unknown" | "bad_signature"; payload: null };
 

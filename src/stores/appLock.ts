@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand";
 import { type ClockReading, getElapsedMs } from "@/domain/clock";
 import type { AppStatus, Services } from "@/services/Services";
+import { readClock } from "./readClock";
 import type { SessionState } from "./session";
 
 const LOCK_TIMEOUT_MS = 5 * 60_000;
@@ -21,12 +22,8 @@ export function createAppLock(
 	const store = createStore(() => ({ isLocked: false }));
 	let isInBackground = false;
 
-	function readClock(): ClockReading {
-		return { wallMs: clock.getWallTimeMs(), monotonicMs: clock.getMonotonicTimeMs() };
-	}
-
 	function recordUse(): void {
-		preferences.setItem(STORAGE_KEY, JSON.stringify(readClock()));
+		preferences.setItem(STORAGE_KEY, JSON.stringify(readClock(clock)));
 	}
 
 	function unlock(): void {
@@ -37,7 +34,7 @@ export function createAppLock(
 	// A clock that was set back hides the elapsed time, so it locks too.
 	function lockIfTimedOut(): void {
 		const lastUse: ClockReading | null = JSON.parse(preferences.getItem(STORAGE_KEY) ?? "null");
-		const now = readClock();
+		const now = readClock(clock);
 		const isRecent =
 			lastUse && now.wallMs >= lastUse.wallMs && getElapsedMs(lastUse, now) < LOCK_TIMEOUT_MS;
 		if (isRecent) return;

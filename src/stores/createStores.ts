@@ -27,7 +27,7 @@ export function createStores(services: Services): Stores {
 		onReachabilityChange: (isServerReachable) => connection.setState({ isServerReachable }),
 		onServerTime: serverClock.synchronise,
 		onSessionExpired: () => void session.expire(),
-		onMembershipChanged: () => void session.reloadAccount().catch(() => {}),
+		onMembershipChanged: () => session.reloadAccountSilently(),
 	});
 	const session: Session = createSession(services, api);
 	const scanQueue = createScanQueue(services, api.createClient(null), session.store);

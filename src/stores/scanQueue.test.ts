@@ -50,6 +50,12 @@ it("uploads more scans than one request holds, and then removes their files", as
 	expect(await listQueueFiles()).toEqual([]);
 });
 
+it("stores 100 scans in each file", async () => {
+	const { listQueueFiles } = await createQueuedScans(101);
+
+	expect(await listQueueFiles()).toHaveLength(2);
+});
+
 it("encrypts the queued scans", async () => {
 	const { services, listQueueFiles } = await createQueuedScans();
 

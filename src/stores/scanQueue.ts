@@ -3,6 +3,7 @@ import type { ApiClient } from "@/api/client";
 import { uploadOfflineScans } from "@/api/generated/sdk.gen";
 import type { OfflineScan } from "@/api/generated/types.gen";
 import { hasErrorCode, isServerUnreachable } from "@/api/problem";
+import { createSerialQueue } from "@/services/createSerialQueue";
 import { createEncryptedFile, type EncryptedFile, type StorageServices } from "./encryptedFile";
 import type { SessionState } from "./session";
 
@@ -29,10 +30,13 @@ export interface ScanQueue {
 	upload(): Promise<number>;
 }
 
+/** The user's batches, each with its file name. */
+function listBatches(batches: Batches, userId: string): [string, Batch][] {
+	return Object.entries(batches).filter(([, batch]) => batch.userId === userId);
+}
+
 export function countUnsentScans(batches: Batches, userId: string): number {
-	return Object.values(batches)
-		.filter((batch) => batch.userId === userId)
-		.reduce((count, { scans }) => count + scans.length, 0);
+	return listBatches(batches, userId).reduce((count, [, { scans }]) => count + scans.length, 0);
 }
 
 function getFileNamePrefix(userId: string): string {
@@ -45,7 +49,7 @@ export function createScanQueue(
 	sessionStore: StoreApi<SessionState>,
 ): ScanQueue {
 	const store = createStore<Batches>(() => ({}));
-	let lastUpload = Promise.resolve(0);
+	const enqueueUpload = createSerialQueue();
 
 	function getUserId(): string | null {
 		const state = sessionStore.getState();
@@ -56,8 +60,10 @@ export function createScanQueue(
 		return createEncryptedFile(services, name, FORMAT_VERSION);
 	}
 
-	function listBatches(userId: string): [string, Batch][] {
-		return Object.entries(store.getState()).filter(([, batch]) => batch.userId === userId);
+	function findOpenBatch(userId: string, organisationId: string): [string, Batch] | undefined {
+		return listBatches(store.getState(), userId).find(
+			([, batch]) => batch.organisationId === organisationId && batch.scans.length < MAX_BATCH_SIZE,
+		);
 	}
 
 	function saveBatch(name: string, batch: Batch): Promise<void> {
@@ -93,7 +99,7 @@ export function createScanQueue(
 
 	async function uploadBatches(userId: string): Promise<void> {
 		await loadBatches(userId);
-		for (const [name, batch] of listBatches(userId)) {
+		for (const [name, batch] of listBatches(store.getState(), userId)) {
 			// After a sign-out, the client would send another user's access token.
 			if (getUserId() === userId) await uploadBatch(name, batch);
 		}
@@ -104,21 +110,20 @@ export function createScanQueue(
 		async add(organisationId, scan) {
 			const userId = getUserId();
 			if (userId === null) throw new Error("scanQueue.add() requires a signed-in user");
-			const [name, { scans }] = listBatches(userId).find(
-				([, batch]) =>
-					batch.organisationId === organisationId && batch.scans.length < MAX_BATCH_SIZE,
-			) ?? [getFileNamePrefix(userId) + services.random.createUuid(), { scans: [] }];
-			await saveBatch(name, { userId, organisationId, scans: [...scans, scan] });
+			const [name, batch] = findOpenBatch(userId, organisationId) ?? [
+				getFileNamePrefix(userId) + services.random.createUuid(),
+				{ userId, organisationId, scans: [] },
+			];
+			await saveBatch(name, { ...batch, scans: [...batch.scans, scan] });
 		},
 		upload() {
-			lastUpload = lastUpload.then(async () => {
+			return enqueueUpload(async () => {
 				const userId = getUserId();
 				if (userId === null) return 0;
 				// Whatever fails stays queued, and the count reports it.
 				await uploadBatches(userId).catch(() => {});
 				return countUnsentScans(store.getState(), userId);
 			});
-			return lastUpload;
 		},
 	};
 }

@@ -1,5 +1,12 @@
-import { type ClockReading, type ClockState, observeClock, synchroniseClock } from "@/domain/clock";
+import {
+	type ClockReading,
+	type ClockState,
+	getTrustedTimeMs,
+	observeClock,
+	synchroniseClock,
+} from "@/domain/clock";
 import type { Services } from "@/services/Services";
+import { readClock } from "./readClock";
 
 const STORAGE_KEY = "serverClock";
 
@@ -16,32 +23,28 @@ export interface ServerClock {
 export function createServerClock(services: Pick<Services, "clock" | "preferences">): ServerClock {
 	let state: ClockState | null = JSON.parse(services.preferences.getItem(STORAGE_KEY) ?? "null");
 
-	function readDeviceClock(): ClockReading {
-		const { clock } = services;
-		return { wallMs: clock.getWallTimeMs(), monotonicMs: clock.getMonotonicTimeMs() };
-	}
-
 	function storeState(nextState: ClockState): void {
 		state = nextState;
 		services.preferences.setItem(STORAGE_KEY, JSON.stringify(state));
 	}
 
 	function observe(): { clock: ClockState | null; now: ClockReading } {
-		const now = readDeviceClock();
+		const now = readClock(services.clock);
 		if (state) storeState(observeClock(state, now));
 		return { clock: state, now };
 	}
 
 	return {
 		observe,
-		synchronise: (serverTimeMs) => storeState(synchroniseClock(serverTimeMs, readDeviceClock())),
+		synchronise: (serverTimeMs) =>
+			storeState(synchroniseClock(serverTimeMs, readClock(services.clock))),
 		getTimeMs() {
-			const now = readDeviceClock();
+			const now = readClock(services.clock);
 			return state ? observeClock(state, now).latestObservedMs : now.wallMs;
 		},
 		getTrustedTimeMs() {
-			const { clock } = observe();
-			return clock && !clock.isSetBack ? clock.latestObservedMs : null;
+			const { clock, now } = observe();
+			return clock && getTrustedTimeMs(clock, now);
 		},
 	};
 }

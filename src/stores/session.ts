@@ -32,6 +32,8 @@ export interface Session {
 	start(tokens: Tokens): Promise<void>;
 	/** Fetches the account, and switches to `organisationId` if one is given. */
 	reloadAccount(organisationId?: string): Promise<void>;
+	/** As `reloadAccount`, for a caller that ignores a failure: the stored account then stands. */
+	reloadAccountSilently(): void;
 	/** Works offline: the new organisation's access token is fetched with its first request. */
 	switchOrganisation(organisationId: string): Promise<void>;
 	/** Wipes the local data at once, and tells the server if it is reachable. */
@@ -78,6 +80,14 @@ export function createSession(services: Services, api: Api): Session {
 		await saveSession({ account, organisationId });
 	}
 
+	async function reloadAccount(organisationId?: string): Promise<void> {
+		if (store.getState().status === "signedIn") await loadAccount(organisationId ?? null);
+	}
+
+	function reloadAccountSilently(): void {
+		reloadAccount().catch(() => {});
+	}
+
 	async function switchOrganisation(organisationId: string): Promise<void> {
 		const state = store.getState();
 		if (state.status !== "signedIn") return;
@@ -106,12 +116,13 @@ export function createSession(services: Services, api: Api): Session {
 		const storedSession = await file.read().catch(() => null);
 		if (!storedSession) return loadAccount(null);
 		store.setState({ status: "signedIn", ...storedSession }, true);
-		// Offline, the stored account stands until the next reload.
-		loadAccount(null).catch(() => {});
+		reloadAccountSilently();
 	}
 
 	return {
 		store,
+		reloadAccount,
+		reloadAccountSilently,
 		switchOrganisation,
 		restore: () =>
 			restoreSession().catch(() => {
@@ -120,9 +131,6 @@ export function createSession(services: Services, api: Api): Session {
 		async start(tokens) {
 			await api.tokenManager.storeTokens(tokens);
 			await loadAccount(tokens.organisationId);
-		},
-		async reloadAccount(organisationId) {
-			if (store.getState().status === "signedIn") await loadAccount(organisationId ?? null);
 		},
 		async signOut() {
 			const refreshToken = await endSession(false);

@@ -12,9 +12,8 @@ export function useDeviceEvents(): void {
 
 	useEffect(() => {
 		function refreshSession(): void {
-			const hasFailed = session.store.getState().status === "restoreFailed";
-			// A failure is recorded in the connection store, and the probe tries again.
-			(hasFailed ? session.restore() : session.reloadAccount()).catch(() => {});
+			if (session.store.getState().status === "restoreFailed") void session.restore();
+			else session.reloadAccountSilently();
 		}
 
 		void session.restore();

@@ -3,7 +3,7 @@ import { useServices } from "@/services/ServicesContext";
 
 const TICK_INTERVAL_MS = 500;
 
-export type Countdown = { secondsLeft: number; start(seconds: number): void };
+type Countdown = { secondsLeft: number; start(seconds: number): void };
 
 /** Follows the wall clock, because timers stop while the user is in their mail app. */
 export function useCountdown(initialSeconds = 0): Countdown {

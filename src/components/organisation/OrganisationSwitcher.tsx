@@ -18,7 +18,7 @@ export function OrganisationSwitcher({ isOpen, onClose }: OrganisationSwitcherPr
 
 	// Another organisation may have decided on a request. Offline, the stored list stands.
 	useEffect(() => {
-		if (isOpen) session.reloadAccount().catch(() => {});
+		if (isOpen) session.reloadAccountSilently();
 	}, [isOpen, session]);
 
 	return (

@@ -4,10 +4,10 @@ import { useApiClient } from "@/api/ApiClientContext";
 import { useServices } from "@/services/ServicesContext";
 import { AccountContext, useMembership } from "@/stores/AccountContext";
 import { useStores } from "@/stores/StoresContext";
+import { subscribeToTicks } from "@/stores/useTimeValue";
 import { CardContext } from "./CardContext";
 import { createCardStore } from "./createCardStore";
 import { useServerEvents } from "./hooks/useServerEvents";
-import { subscribeToTicks } from "./hooks/useTimeValue";
 
 const QUERY_KEY = ["card"];
 const POLL_INTERVAL_MS = 15_000;
@@ -31,7 +31,7 @@ function MemberCardProvider({ children }: { children: ReactNode }): ReactElement
 	}
 
 	const isSubscribed = useServerEvents((event) => {
-		if (event.type === "membership.changed") stores.session.reloadAccount().catch(() => {});
+		if (event.type === "membership.changed") stores.session.reloadAccountSilently();
 		if (event.type === "card.changed") cardStore.applyChange(event);
 		if (event.type === "card.changed" || event.type === "ready") void reload();
 	});

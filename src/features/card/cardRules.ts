@@ -1,7 +1,7 @@
 import type { CardSnapshot, CardStatus } from "@/api/generated";
 
 /** What the passing of time has done to a snapshot. */
-export type TimeState = "current" | "cardExpired" | "windowEnded" | "clockSetBack";
+type TimeState = "current" | "cardExpired" | "windowEnded" | "clockSetBack";
 
 /** `trustedTimeMs` is server time, or null if the device clock was set back. */
 export function getTimeState(snapshot: CardSnapshot, trustedTimeMs: number | null): TimeState {

@@ -22,7 +22,7 @@ export interface CardState {
 	loadFailure: "connection" | "server" | null;
 }
 
-export interface CardStore {
+interface CardStore {
 	store: StoreApi<CardState>;
 	restore(): Promise<void>;
 	load(signal?: AbortSignal): Promise<CardSnapshot>;

@@ -29,7 +29,7 @@ export function PasswordScreen(): ReactElement {
 		allowNavigation();
 		navigation.goBack();
 		// Updates hasPassword. The password is saved whether or not this succeeds.
-		session.reloadAccount().catch(() => {});
+		session.reloadAccountSilently();
 	}
 
 	const title = t(hasPassword ? "settings.password.change" : "settings.password.set");

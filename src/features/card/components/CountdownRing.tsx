@@ -8,9 +8,9 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg, { Circle } from "react-native-svg";
 import { Text } from "@/components/ui";
+import { TICK_INTERVAL_MS, useTimeValue } from "@/stores/useTimeValue";
 import { motion, useTheme } from "@/theme";
 import { QR_REFRESH_INTERVAL_MS } from "../hooks/useQrCode";
-import { TICK_INTERVAL_MS, useTimeValue } from "../hooks/useTimeValue";
 
 const SIZE = 30;
 const STROKE_WIDTH = 2.5;

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, useAnnouncement } from "@/components/ui";
 import { useDateFormatter } from "@/i18n";
-import { useTimeValue } from "../hooks/useTimeValue";
+import { useTimeValue } from "@/stores/useTimeValue";
 
 export function OfflineBanner({ verifiedAt }: { verifiedAt: string }): ReactElement {
 	const { t } = useTranslation();

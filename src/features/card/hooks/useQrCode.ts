@@ -6,8 +6,8 @@ import { type Card, getCardQr, type SignedToken } from "@/api/generated";
 import { hasErrorCode } from "@/api/problem";
 import { appendDeviceProof } from "@/domain/deviceProof";
 import { useIsServerReachable } from "@/stores/StoresContext";
+import { TICK_INTERVAL_MS, useTimeValue } from "@/stores/useTimeValue";
 import { useCardContext } from "../CardContext";
-import { TICK_INTERVAL_MS, useTimeValue } from "./useTimeValue";
 
 export const QR_REFRESH_INTERVAL_MS = 30_000;
 /** A live token that takes longer gives way to the offline one until it arrives. */

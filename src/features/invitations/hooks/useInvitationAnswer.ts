@@ -26,7 +26,7 @@ export function useInvitationAnswer(id: string, onClose: () => void): Invitation
 		onClose();
 		void queryClient.invalidateQueries();
 		// An earlier acceptance may have succeeded although its response was lost.
-		session.reloadAccount().catch(() => {});
+		session.reloadAccountSilently();
 	}
 
 	const acceptance = useMutation({

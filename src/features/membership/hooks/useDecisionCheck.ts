@@ -23,7 +23,7 @@ export function useDecisionCheck(): DecisionCheck {
 
 	useEffect(() => {
 		if (!isActive) return;
-		const timer = setInterval(() => session.reloadAccount().catch(() => {}), POLL_INTERVAL_MS);
+		const timer = setInterval(() => session.reloadAccountSilently(), POLL_INTERVAL_MS);
 		return () => clearInterval(timer);
 	}, [isActive, session]);
 

@@ -65,7 +65,7 @@ export function OrganisationEditor({ organisation }: { organisation: Organisatio
 			Keyboard.dismiss();
 			showToast({ tone: "success", message: t("organisation.saved") });
 			// The account holds the organisation's name. After a failure, the next reload updates it.
-			session.reloadAccount().catch(() => {});
+			session.reloadAccountSilently();
 		},
 	});
 

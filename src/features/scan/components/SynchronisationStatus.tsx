@@ -1,11 +1,12 @@
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import CloudOff from "lucide-react-native/icons/cloud-off";
-import { type ReactElement, useEffect, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon, Text } from "@/components/ui";
 import { useDateFormatter } from "@/i18n";
-import { useIsServerReachable, useStores } from "@/stores/StoresContext";
+import { useIsServerReachable } from "@/stores/StoresContext";
+import { useTimeValue } from "@/stores/useTimeValue";
 import { useUnsentScanCount } from "@/stores/useUnsentScanCount";
 import { createThemedStyles, radii, spacing } from "@/theme";
 
@@ -20,15 +21,10 @@ export function SynchronisationStatus({
 	const { t } = useTranslation();
 	const { formatAge } = useDateFormatter();
 	const styles = useStyles();
-	const { serverClock } = useStores();
 	const isServerReachable = useIsServerReachable();
 	const unsentCount = useUnsentScanCount();
 
-	const [nowMs, setNowMs] = useState(serverClock.getTimeMs);
-	useEffect(() => {
-		const timer = setInterval(() => setNowMs(serverClock.getTimeMs()), AGE_UPDATE_INTERVAL_MS);
-		return () => clearInterval(timer);
-	}, [serverClock]);
+	const nowMs = useTimeValue((timeMs) => timeMs - (timeMs % AGE_UPDATE_INTERVAL_MS));
 
 	const parts = [
 		!isServerReachable && t("scan.synchronisation.offline"),

@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore } from "react";
 import type { AppStateService, Unsubscribe } from "@/services/Services";
 import { useServices } from "@/services/ServicesContext";
-import { useStores } from "@/stores/StoresContext";
+import { useStores } from "./StoresContext";
 
 export const TICK_INTERVAL_MS = 1000;
 
