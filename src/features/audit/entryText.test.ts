@@ -56,7 +56,7 @@ it.each(
 				actor: { name: null },
 				target: { type: "invitation", name: null },
 			},
-			"Invitation cancelled",
+			"Invitation withdrawn",
 			"Deleted user",
 		],
 	].map(([entry, ...texts]) => [...texts, entry]),

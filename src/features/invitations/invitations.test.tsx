@@ -39,14 +39,14 @@ describe("an admin", () => {
 
 		await pressButton("Resend invitation");
 
-		expect(await screen.findByText("Invitation sent to zoe@example.com")).toBeOnTheScreen();
+		expect(await screen.findByText("Invitation sent to zoe@example.com.")).toBeOnTheScreen();
 	});
 
 	it("cancels an invitation, which leaves the list", async () => {
 		await openInvitations();
 		await fireEvent.press(await findListRow(/Zoë Müller/));
 
-		await pressButton("Cancel invitation");
+		await pressButton("Withdraw");
 		await pressButton("Withdraw invitation");
 
 		expect(await screen.findByText("No open invitations")).toBeOnTheScreen();
@@ -100,12 +100,12 @@ describe("a member of another organisation", () => {
 		);
 	});
 
-	it("is told when the invitation was cancelled meanwhile", async () => {
+	it("is told when the invitation was withdrawn meanwhile", async () => {
 		const { client, invitation } = await openOwnInvitation();
 		await cancelInvitation({ client, path: { id: invitation.id } });
 
 		await pressButton("Accept invitation");
 
-		expect(await screen.findByText(/has expired or was cancelled/)).toBeOnTheScreen();
+		expect(await screen.findByText(/has expired or was withdrawn/)).toBeOnTheScreen();
 	});
 });

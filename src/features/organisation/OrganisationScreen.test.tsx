@@ -37,7 +37,7 @@ it("keeps another admin's change to a field that it did not edit", async () => {
 
 	await pressButton("Save");
 
-	await screen.findByText("Settings saved");
+	await screen.findByText("Settings saved.");
 	const { data } = await getOrganisation({ client });
 	expect(data).toMatchObject({ offlineHours: 8, timeZone: "Europe/Paris" });
 });

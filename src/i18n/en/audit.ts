@@ -96,7 +96,7 @@ export const audit = {
 			create: "Invited",
 			update: "Invitation edited",
 			resend: "Invitation resent",
-			cancel: "Invitation cancelled",
+			cancel: "Invitation withdrawn",
 		},
 		deletion: {
 			request: "Deletion requested",
@@ -105,7 +105,7 @@ export const audit = {
 		organisation: {
 			create: "Organisation created",
 			update: "Settings changed",
-			rotate_invite_code: "Invite code rotated",
+			rotate_invite_code: "Invite code changed",
 		},
 		site: {
 			create: "Site added",

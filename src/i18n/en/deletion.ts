@@ -27,7 +27,7 @@ export const deletion = {
 			"There is nothing more to do. You will be signed out once your last organisation has erased your data.",
 		dueOn: "Requested {{requestedOn}}\nErased by {{dueOn}}",
 		notRequested: "Joined after your request",
-		deleted: "Your account has been deleted",
+		deleted: "Your account has been deleted.",
 		lastAdminTitle: "Appoint another administrator",
 		lastAdminMessage:
 			"Without you, {{organisation}} will have no administrator. In People, give someone administrator access before your data is erased.",
@@ -51,6 +51,6 @@ export const deletion = {
 		confirmMessage:
 			"Their card is revoked, and their name, photo and accreditations are erased from this organisation. The log will show “Deleted user”. This can’t be undone.",
 		confirm: "Erase data",
-		erased: "Data erased",
+		erased: "Data erased.",
 	},
 };

@@ -44,7 +44,7 @@ export const errors = {
 	name_taken: "This name is already in use.",
 
 	// Invitations and imports
-	invitation_unavailable: "This invitation has expired or was cancelled.",
+	invitation_unavailable: "This invitation has expired or was withdrawn.",
 	import_changed: "Your people changed since this preview. Check it again.",
 	import_too_many_rows: "This file has more than 20,000 rows. Split it into smaller files.",
 	import_workbook_too_large:

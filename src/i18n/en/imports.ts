@@ -58,7 +58,7 @@ export const imports = {
 		unchanged: "Unchanged",
 		skip: "Skipped",
 		error: "Errors",
-		leftAlone: "Left alone",
+		leftAlone: "Not changed",
 	},
 	preview: {
 		total: "{{total, number}}",

@@ -1,5 +1,5 @@
 export const invitations = {
-	sent: "Invitation sent to {{email}}",
+	sent: "Invitation sent to {{email}}.",
 	cardExpires: "Card expires",
 	waiting_one: "Your invitation",
 	waiting_other: "Your invitations",
@@ -29,11 +29,11 @@ export const invitations = {
 		resend: "Resend invitation",
 	},
 	cancel: {
-		open: "Cancel invitation",
+		open: "Withdraw",
 		title: "Withdraw {{name}}’s invitation?",
 		message: "They will no longer be able to accept it, and its card details are deleted.",
 		confirm: "Withdraw invitation",
-		done: "Invitation cancelled",
+		done: "Invitation withdrawn.",
 	},
 	accept: {
 		title: "Invitation",

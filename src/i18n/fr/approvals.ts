@@ -12,8 +12,8 @@ export const approvals: typeof english = {
 	approve: {
 		action: "Approuver",
 		actionFor: "Approuver {{name}}",
-		title: "Approuver la demande",
-		requested: "Demande : {{date}}",
+		title: "Approbation",
+		requested: "Reçue : {{date}}",
 		issueCard: "Émettre une carte maintenant",
 		withCard: "Approuver et émettre la carte",
 		withoutCard: "Approuver sans carte",

@@ -99,7 +99,7 @@ export const audit: typeof english = {
 			create: "Invitation envoyée",
 			update: "Invitation modifiée",
 			resend: "Invitation renvoyée",
-			cancel: "Invitation annulée",
+			cancel: "Invitation retirée",
 		},
 		deletion: {
 			request: "Suppression demandée",
@@ -125,10 +125,10 @@ export const audit: typeof english = {
 			restore: "Poste restauré",
 		},
 		import: {
-			apply: "Effectif importé",
+			apply: "Liste importée",
 		},
 		export: {
-			people: "Effectif exporté",
+			people: "Équipe exportée",
 			audit: "Journal exporté",
 		},
 	},
@@ -143,7 +143,7 @@ export const audit: typeof english = {
 		anySite: "Tous les sites",
 		from: "Du",
 		to: "Au",
-		anyDate: "Toute date",
+		anyDate: "Indifférent",
 		fromDate: "À partir du {{date}}",
 		toDate: "Jusqu’au {{date}}",
 		flagged: "Contrôles signalés uniquement",
@@ -172,7 +172,7 @@ export const audit: typeof english = {
 		uploadedAt: "Reçu par le serveur",
 		entryNumber: "N° d’entrée",
 		offline:
-			"Le téléphone du contrôleur a fait ce contrôle sans le serveur. Les exigences du site n’ont pas été vérifiées.",
+			"Le téléphone du contrôleur a vérifié cette carte sans le serveur. Les exigences du site n’ont pas été vérifiées.",
 		flaggedRefusal:
 			"Le téléphone a affiché « Valide », mais le serveur aurait refusé : {{reason}}.",
 		flaggedVerifier: "Ce contrôle a été transmis par une personne qui n’est plus contrôleur.",

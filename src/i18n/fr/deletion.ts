@@ -29,7 +29,7 @@ export const deletion: typeof english = {
 			"Vous n’avez plus rien à faire. Votre session sera fermée lorsque la dernière organisation aura effacé vos données.",
 		dueOn: "Demandée le {{requestedOn}}\nEffacement au plus tard le {{dueOn}}",
 		notRequested: "Rejointe après votre demande",
-		deleted: "Votre compte a été supprimé",
+		deleted: "Votre compte a été supprimé.",
 		lastAdminTitle: "Nommez un autre administrateur",
 		lastAdminMessage:
 			"Sans vous, {{organisation}} n’aura plus d’administrateur. Donnez cet accès à une autre personne avant l’effacement de vos données.",
@@ -53,6 +53,6 @@ export const deletion: typeof english = {
 		confirmMessage:
 			"Sa carte est révoquée, et son nom, sa photo et ses habilitations sont effacés de cette organisation. Le journal indiquera « Utilisateur supprimé ». Cette action est définitive.",
 		confirm: "Effacer les données",
-		erased: "Données effacées",
+		erased: "Données effacées.",
 	},
 };

@@ -46,7 +46,7 @@ export const errors: typeof english = {
 	name_taken: "Ce nom est déjà utilisé.",
 
 	// Invitations and imports
-	invitation_unavailable: "Cette invitation a expiré ou a été annulée.",
+	invitation_unavailable: "Cette invitation a expiré ou a été retirée.",
 	import_changed: "Vos effectifs ont changé depuis cet aperçu. Vérifiez-le à nouveau.",
 	import_too_many_rows: "Ce fichier dépasse 20 000 lignes. Divisez-le en plusieurs fichiers.",
 	import_workbook_too_large:

@@ -45,7 +45,7 @@ export const imports: typeof english = {
 		notChecked: "Impossible de vérifier ce fichier",
 		columns_one: "Colonne : {{names}}",
 		columns_other: "Colonnes : {{names}}",
-		atRow: "Voyez la ligne {{rowNumber}}.",
+		atRow: "Voir la ligne {{rowNumber}}.",
 	},
 	dateOrder: {
 		heading: "Le jour ou le mois en premier ?",
@@ -65,7 +65,7 @@ export const imports: typeof english = {
 		unchanged: "Inchangées",
 		skip: "Ignorées",
 		error: "Erreurs",
-		leftAlone: "Sans effet",
+		leftAlone: "Non modifiées",
 	},
 	preview: {
 		total: "{{total, number}}",
@@ -109,14 +109,14 @@ export const imports: typeof english = {
 		card_number_rounded:
 			"votre tableur l’a arrondi à {{value}}. Mettez la colonne au format texte.",
 		card_number_taken: "{{value}} est déjà utilisé.",
-		duplicate: "la ligne {{otherRowNumber}} a le même.",
+		duplicate: "la ligne {{otherRowNumber}} a la même valeur.",
 	},
 	skipReasons: {
 		removed: "Ne fait plus partie de l’organisation",
 		rejected: "Sa demande a été refusée",
 		revoked: "Sa carte est révoquée",
 		declined: "A refusé son invitation",
-		no_card: "Membre sans carte. Délivrez-en une depuis sa fiche.",
+		no_card: "Membre sans carte. Émettez-en une depuis sa fiche.",
 	},
 	confirm: {
 		title_one: "Importer {{count}} ligne ?",

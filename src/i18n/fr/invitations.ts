@@ -1,7 +1,7 @@
 import type { invitations as english } from "../en/invitations";
 
 export const invitations: typeof english = {
-	sent: "Invitation envoyée à {{email}}",
+	sent: "Invitation envoyée à {{email}}.",
 	cardExpires: "Fin de validité",
 	waiting_one: "Votre invitation",
 	waiting_other: "Vos invitations",
@@ -32,17 +32,17 @@ export const invitations: typeof english = {
 		resend: "Renvoyer l’invitation",
 	},
 	cancel: {
-		open: "Annuler l’invitation",
+		open: "Retirer",
 		title: "Retirer l’invitation de {{name}} ?",
 		message:
 			"Elle ne pourra plus être acceptée, et les informations de sa carte seront supprimées.",
 		confirm: "Retirer l’invitation",
-		done: "Invitation annulée",
+		done: "Invitation retirée.",
 	},
 	accept: {
 		title: "Invitation",
 		heading: "{{organisationName}} vous invite à obtenir votre carte professionnelle",
-		next: "Après votre accord, un administrateur vérifie votre photo et délivre votre carte. Signalez-lui toute erreur.",
+		next: "Après votre accord, un administrateur vérifie votre photo et émet votre carte. Signalez-lui toute erreur.",
 		accept: "Accepter l’invitation",
 	},
 	decline: {

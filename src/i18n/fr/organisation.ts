@@ -2,7 +2,7 @@ import type { organisation as english } from "../en/organisation";
 
 export const organisation: typeof english = {
 	title: "Organisation",
-	saved: "Réglages enregistrés",
+	saved: "Réglages enregistrés.",
 	name: "Nom",
 	nameHint: "Figure sur chaque carte.",
 	timeZone: "Fuseau horaire",
@@ -26,15 +26,15 @@ export const organisation: typeof english = {
 		rotateMessage:
 			"{{code}} cessera aussitôt de fonctionner. Rien ne change pour les membres, les demandes en attente et les invitations par e-mail.",
 		rotateConfirm: "Changer le code",
-		rotated: "Nouveau code d’invitation prêt",
+		rotated: "Nouveau code d’invitation prêt.",
 	},
 	catalogue: {
 		title: "Sites et postes",
 		inUse: "En service",
 		archived: "Archivés",
-		addedToast: "Ajouté : {{name}}",
-		archivedToast: "Archivé : {{name}}",
-		restoredToast: "Restauré : {{name}}",
+		addedToast: "Ajouté : {{name}}.",
+		archivedToast: "Archivé : {{name}}.",
+		restoredToast: "Restauré : {{name}}.",
 	},
 	site: {
 		tab: "Sites",
