@@ -10,6 +10,7 @@ import UserCheck from "lucide-react-native/icons/user-check";
 import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconComponent } from "@/components/ui";
 import { ApprovalsScreen } from "@/features/approvals/ApprovalsScreen";
 import { useApprovalCount } from "@/features/approvals/hooks/useApprovals";
@@ -19,7 +20,7 @@ import { PeopleScreen } from "@/features/people/PeopleScreen";
 import { ScanScreen } from "@/features/scan/ScanScreen";
 import { SettingsScreen } from "@/features/settings/SettingsScreen";
 import { useMembership } from "@/stores/AccountContext";
-import { createThemedStyles, fontFamilies, useTheme } from "@/theme";
+import { createThemedStyles, fontFamilies, sizes, spacing, useTheme } from "@/theme";
 import type { TabParamList } from "./routes";
 import { renderScreenLayout } from "./screenLayout";
 
@@ -40,6 +41,7 @@ export function TabNavigator(): ReactElement {
 	const { t } = useTranslation();
 	const { colors } = useTheme();
 	const styles = useStyles();
+	const bottomPadding = Math.max(useSafeAreaInsets().bottom, spacing.xs);
 	const { appRole } = useMembership();
 	const approvalCount = useApprovalCount();
 
@@ -55,7 +57,10 @@ export function TabNavigator(): ReactElement {
 			tabBarAllowFontScaling: false,
 			tabBarHideOnKeyboard: true,
 			tabBarLabelPosition: "below-icon",
-			tabBarStyle: styles.tabBar,
+			tabBarStyle: [
+				styles.tabBar,
+				{ height: sizes.tabBar + bottomPadding, paddingBottom: bottomPadding },
+			],
 			tabBarLabelStyle: styles.label,
 		};
 	}
@@ -104,6 +109,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
 		fontSize: 11,
 		lineHeight: 14,
 		flexShrink: 0,
+		// Extends over the item's padding, so that six French labels fit in 360 points.
 		marginHorizontal: -5,
+		maxWidth: "120%",
 	},
 }));

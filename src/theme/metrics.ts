@@ -5,7 +5,13 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, gutter: 
 export const radii = { tile: 12, control: 16, list: 18, card: 24, sheet: 28, pill: 999 } as const;
 
 /** Minimum heights: controls grow with the system text size. */
-export const sizes = { touchTarget: 44, compactControl: 46, field: 52, button: 56 } as const;
+export const sizes = {
+	touchTarget: 44,
+	compactControl: 46,
+	field: 52,
+	button: 56,
+	tabBar: 52,
+} as const;
 
 /** Values for the `boxShadow` style. */
 export type Shadows = Record<"control" | "card" | "floating", string>;

@@ -1,13 +1,16 @@
+import Check from "lucide-react-native/icons/check";
+import Clock from "lucide-react-native/icons/clock";
+import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ExpiryState } from "@/api/generated";
-import { Badge } from "@/components/ui";
+import { Badge, type IconComponent } from "@/components/ui";
 import type { Tone } from "@/theme";
 
-const TONES: Record<ExpiryState, Tone> = {
-	valid: "success",
-	expiring: "warning",
-	expired: "danger",
+const APPEARANCES: Record<ExpiryState, { tone: Tone; icon: IconComponent }> = {
+	valid: { tone: "success", icon: Check },
+	expiring: { tone: "warning", icon: Clock },
+	expired: { tone: "danger", icon: X },
 };
 
 type AccreditationBadgeProps = {
@@ -18,5 +21,5 @@ type AccreditationBadgeProps = {
 
 export function AccreditationBadge({ state, label }: AccreditationBadgeProps): ReactElement {
 	const { t } = useTranslation();
-	return <Badge label={label ?? t(`common.accreditationState.${state}`)} tone={TONES[state]} />;
+	return <Badge label={label ?? t(`common.accreditationState.${state}`)} {...APPEARANCES[state]} />;
 }

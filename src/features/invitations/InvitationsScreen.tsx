@@ -65,7 +65,6 @@ export function InvitationsScreen(): ReactElement {
 	const emptyState = search ? (
 		<EmptyState
 			icon={SearchX}
-			tone="neutral"
 			title={t("invitations.list.noMatch")}
 			message={t("invitations.list.noMatchMessage")}
 		/>

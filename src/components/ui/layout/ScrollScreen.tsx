@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { RefreshControl, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { spacing, useTheme } from "@/theme";
@@ -30,6 +30,10 @@ export function ScrollScreen({
 	const { colors } = useTheme();
 	const bottomInset = useBottomInset();
 	const { isRefreshing, startRefresh } = useRefreshState(onRefresh);
+	const [viewportHeight, setViewportHeight] = useState(0);
+	const [contentHeight, setContentHeight] = useState(0);
+	// A line marks the edge at which the footer covers content.
+	const borderTopColor = contentHeight > viewportHeight + 1 ? colors.border : colors.background;
 	const bottomPadding = { paddingBottom: bottomInset + spacing.lg };
 
 	return (
@@ -39,6 +43,8 @@ export function ScrollScreen({
 				// Lets a hardware keyboard scroll content that has no control.
 				tabIndex={0}
 				keyboardShouldPersistTaps="handled"
+				onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+				onContentSizeChange={(_width, height) => setContentHeight(height)}
 				contentContainerStyle={[styles.content, !footer && bottomPadding, contentStyle]}
 				refreshControl={
 					onRefresh && (
@@ -52,12 +58,19 @@ export function ScrollScreen({
 			>
 				{children}
 			</KeyboardAwareScrollView>
-			{footer ? <View style={[styles.footer, bottomPadding]}>{footer}</View> : null}
+			{footer ? (
+				<View style={[styles.footer, bottomPadding, { borderTopColor }]}>{footer}</View>
+			) : null}
 		</Screen>
 	);
 }
 
 const styles = StyleSheet.create({
 	content: { flexGrow: 1, gap: spacing.lg, padding: spacing.gutter, paddingTop: spacing.xs },
-	footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+	footer: {
+		gap: spacing.sm,
+		paddingHorizontal: spacing.gutter,
+		paddingTop: spacing.md,
+		borderTopWidth: 1,
+	},
 });

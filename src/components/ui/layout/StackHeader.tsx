@@ -3,7 +3,7 @@ import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "@/theme";
+import { sizes, spacing } from "@/theme";
 import { IconButton } from "../IconButton";
 import { Text } from "../Text";
 
@@ -21,10 +21,11 @@ type StackHeaderProps = {
 export function StackHeader({ title, actions, onBack, children }: StackHeaderProps): ReactElement {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
+	const sideStyle = [styles.side, Boolean(actions) && styles.wideSide];
 	return (
 		<View style={styles.header}>
 			<View style={styles.row}>
-				<View style={styles.side}>
+				<View style={sideStyle}>
 					<IconButton
 						icon={ArrowLeft}
 						label={t("common.back")}
@@ -42,7 +43,7 @@ export function StackHeader({ title, actions, onBack, children }: StackHeaderPro
 						{title}
 					</Text>
 				) : null}
-				<View style={[styles.side, styles.actions]}>{actions}</View>
+				<View style={[sideStyle, styles.actions]}>{actions}</View>
 			</View>
 			{children}
 		</View>
@@ -65,7 +66,8 @@ const styles = StyleSheet.create({
 		justifyContent: "space-between",
 		gap: spacing.sm,
 	},
-	side: { flexDirection: "row", gap: spacing.sm, minWidth: SIDE_MIN_WIDTH },
+	side: { flexDirection: "row", gap: spacing.sm, minWidth: sizes.compactControl },
+	wideSide: { minWidth: SIDE_MIN_WIDTH },
 	actions: { justifyContent: "flex-end" },
 	title: { flex: 1 },
 });

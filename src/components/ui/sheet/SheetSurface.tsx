@@ -69,6 +69,8 @@ export function SheetSurface({
 				topInset={insets.top + spacing.md}
 				enablePanDownToClose={isSwipeEnabled}
 				enableOverDrag={false}
+				// Removes the padding kept for over-drag, which focusing a control can scroll into view.
+				overDragResistanceFactor={0}
 				keyboardBlurBehavior="restore"
 				handleComponent={null}
 				backgroundComponent={null}

@@ -50,7 +50,7 @@ export function AccreditationSection({ person, card }: AccreditationSectionProps
 						key={name}
 						title={name}
 						subtitle={t("people.accreditations.requiredAt", { site: card.site.name })}
-						trailing={<Badge tone="danger" label={t("people.accreditations.missing")} />}
+						trailing={<Badge tone="warning" label={t("people.accreditations.missing")} />}
 						hasChevron
 						onPress={() => openForm({ initialName: name })}
 					/>

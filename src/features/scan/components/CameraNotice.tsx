@@ -19,7 +19,7 @@ export function CameraNotice({ state, onAction }: CameraNoticeProps): ReactEleme
 				title={t(`scan.camera.${state}.title`)}
 				message={t(`scan.camera.${state}.message`)}
 			>
-				<Button label={t(`scan.camera.${state}.action`)} onPress={onAction} />
+				<Button size="compact" label={t(`scan.camera.${state}.action`)} onPress={onAction} />
 			</EmptyState>
 		</ScrollScreen>
 	);

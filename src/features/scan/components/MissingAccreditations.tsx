@@ -1,4 +1,3 @@
-import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge, ListGroup, ListRow, Section } from "@/components/ui";
@@ -21,7 +20,7 @@ export function MissingAccreditations({
 					<ListRow
 						key={name}
 						title={name}
-						trailing={<Badge tone="warning" icon={X} label={t("scan.missing.badge")} />}
+						trailing={<Badge tone="warning" label={t("scan.missing.badge")} />}
 					/>
 				))}
 			</ListGroup>

@@ -4,8 +4,9 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { ActivityIndicator, View } from "react-native";
+import Animated from "react-native-reanimated";
 import { Icon, type IconComponent, Text } from "@/components/ui";
-import { type ColorName, createThemedStyles, radii, spacing, useTheme } from "@/theme";
+import { type ColorName, createThemedStyles, motion, radii, spacing, useTheme } from "@/theme";
 import type { Verdict } from "../scan";
 
 type ResultHeaderProps = {
@@ -35,7 +36,9 @@ export function ResultHeader({ verdict, title, subtitle }: ResultHeaderProps): R
 		<View style={[styles.header, { backgroundColor: colors[fill] }]}>
 			<View style={styles.disc}>
 				{appearance ? (
-					<Icon icon={appearance.icon} size={32} color={fill} strokeWidth={2.6} />
+					<Animated.View key={verdict} entering={motion.scaleIn}>
+						<Icon icon={appearance.icon} size={32} color={fill} strokeWidth={2.6} />
+					</Animated.View>
 				) : (
 					<ActivityIndicator aria-hidden color={colors[fill]} />
 				)}
