@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { CSSProperties, ReactElement } from "react";
 
 const PORTRAIT_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="600" height="600">
 <rect width="600" height="600" fill="#d9e5e1"/>
@@ -12,10 +12,20 @@ const PORTRAIT_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="600" height
 
 export const PORTRAIT_URL = `data:image/svg+xml,${encodeURIComponent(PORTRAIT_SVG)}`;
 
+const SCANNER_GRADIENT = "radial-gradient(circle at 50% 40%, #54585c, #37393c 40%, #1c1d1f 85%)";
+
+// Inline, because `expo start --no-dev` does not serve preview.css.
+const FEED_STYLE: CSSProperties = {
+	position: "absolute",
+	width: "100%",
+	height: "100%",
+	objectFit: "cover",
+};
+
 export function ScannerFeed(): ReactElement {
-	return <div className="camera-feed scanner-feed" />;
+	return <div style={{ ...FEED_STYLE, background: SCANNER_GRADIENT }} />;
 }
 
 export function PortraitFeed(): ReactElement {
-	return <img className="camera-feed" src={PORTRAIT_URL} alt="" />;
+	return <img style={FEED_STYLE} src={PORTRAIT_URL} alt="" />;
 }

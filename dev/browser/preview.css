@@ -90,14 +90,3 @@
 .date-dialog::backdrop {
 	background: rgb(0 0 0 / 40%);
 }
-
-.camera-feed {
-	position: absolute;
-	width: 100%;
-	height: 100%;
-	object-fit: cover;
-}
-
-.scanner-feed {
-	background: radial-gradient(circle at 50% 40%, #54585c, #37393c 40%, #1c1d1f 85%);
-}

@@ -9,6 +9,8 @@ export interface PreviewOptions {
 	cameraPromptAnswer?: CameraPermission;
 	isPasscodeSet?: boolean;
 	isUnlockSuccessful?: boolean;
+	/** The system text size: 2 is 200 %. Defaults to 1. */
+	fontScale?: number;
 }
 
 /** What the app has asked of the device since the page loaded. */
@@ -29,6 +31,8 @@ export interface PreviewState {
 export interface PreviewApi {
 	/** Throws unless the scanner is on screen: see `PreviewState.isScanning`. */
 	emitScan(text: string): void;
+	/** Reports that the camera failed to start to the scanner on screen. */
+	emitCameraError(): void;
 	setCameraPermission(permission: CameraPermission): void;
 	setAppStatus(status: AppStatus): void;
 	setPasscodeSet(isPasscodeSet: boolean): void;

@@ -7,6 +7,7 @@ import {
 	trackBrowserConnection,
 } from "./airplaneMode";
 import { getApiUrl } from "./apiUrl";
+import { applyFontScale } from "./applyFontScale";
 import {
 	browserDocumentPicker,
 	browserPhotoPicker,
@@ -21,6 +22,7 @@ function createPreviewApi(fakes: FakeServices): PreviewApi {
 	const { camera, localAuthentication, screenCapture, sharing } = fakes;
 	return {
 		emitScan: camera.emitScan,
+		emitCameraError: camera.emitError,
 		setAppStatus: fakes.appState.setStatus,
 		setAirplaneMode: (isEnabled) => setAirplaneMode(fakes.network, isEnabled),
 		setCameraPermission(permission) {
@@ -50,6 +52,7 @@ function createPreviewApi(fakes: FakeServices): PreviewApi {
 /** Creates the browser's services and publishes their controls as `window.crewmarkPreview`. */
 export function startFakeDevice(): Services {
 	const options = window.crewmarkPreviewOptions ?? {};
+	if (options.fontScale) applyFontScale(options.fontScale);
 	const fakes: FakeServices = {
 		...createFakeServices({
 			apiUrl: getApiUrl(),

@@ -28,6 +28,8 @@ export interface FakeCamera extends CameraService {
 	isTorchOn(): boolean;
 	/** Reports `text` to the mounted `ScannerView`. Throws when there is none. */
 	emitScan(text: string): void;
+	/** Reports a failure to start to the mounted `ScannerView`. */
+	emitError(): void;
 }
 
 async function rejectCapture(): Promise<Uint8Array> {
@@ -81,6 +83,9 @@ export function createFakeCamera(options: FakeCameraOptions = {}): FakeCamera {
 		emitScan(text) {
 			if (!camera.isScanning()) throw new Error("emitScan() requires a mounted ScannerView");
 			for (const scanner of [...mountedScanners]) scanner.onScan(text);
+		},
+		emitError() {
+			for (const scanner of [...mountedScanners]) scanner.onError?.();
 		},
 	};
 	return camera;

@@ -4,6 +4,7 @@ import { executeSql } from "../support/database";
 import { expect, SMALL_VIEWPORT, test } from "../support/fixtures";
 import { openTab, pressButton } from "../support/phone";
 import { captureScreen } from "./captureScreen";
+import { disableTimeout, REQUEST_TIMEOUT_MS } from "./timeouts";
 
 const AUDIT_URL = /\/audit(\?|$)/;
 
@@ -56,6 +57,7 @@ test("filters", async ({ organisation, openPhone }) => {
 
 test("loading, failed and empty log", async ({ organisation, openPhone }) => {
 	const page = await openPhone({ email: organisation.people.admin.email });
+	await disableTimeout(page, REQUEST_TIMEOUT_MS);
 	const routes = [];
 	await page.route(AUDIT_URL, (route) => void routes.push(route));
 	await openTab(page, "Log");

@@ -3,6 +3,7 @@ import { SMALL_VIEWPORT, test } from "../support/fixtures";
 import { chooseOption, openPerson } from "../support/people";
 import { openTab, pressButton } from "../support/phone";
 import { captureScreen } from "./captureScreen";
+import { disableTimeout, REQUEST_TIMEOUT_MS } from "./timeouts";
 
 const LONG_NAME =
 	"Amara Chidinma Oluwafunmilayo Wolfeschlegelsteinhausenbergerdorff-Featherstonehaugh de la Cruz Núñez";
@@ -43,6 +44,7 @@ test("bulk renewal", async ({ organisation, openPhone }) => {
 
 test("people while loading and after a failure", async ({ organisation, openPhone }) => {
 	const page = await openPhone({ email: organisation.people.admin.email });
+	await disableTimeout(page, REQUEST_TIMEOUT_MS);
 	const pendingRoutes = [];
 	await page.route(/\/people(\?|$)/, (route) => pendingRoutes.push(route));
 	await openTab(page, "People");
@@ -140,6 +142,7 @@ test("a long name and 30 accreditations, in French on a small phone", async ({
 test("a person who is loading, and one who was removed", async ({ organisation, openPhone }) => {
 	const { admin, holder, bartosz } = organisation.people;
 	const page = await openPhone({ email: admin.email });
+	await disableTimeout(page, REQUEST_TIMEOUT_MS);
 	await page.route(`**/people/${holder.membershipId}`, () => {});
 	await openTab(page, "People");
 	await page.getByRole("button", { name: holder.fullName }).click();

@@ -14,6 +14,7 @@ import {
 } from "../support/roster";
 import { holdRequests } from "../support/scan";
 import { captureScreen } from "./captureScreen";
+import { disableTimeout, REQUEST_TIMEOUT_MS } from "./timeouts";
 
 const CHANGE_FILE = "Change the file";
 
@@ -126,6 +127,7 @@ test("import in French on a small phone", async ({ organisation, openPhone }) =>
 
 test("invitations", async ({ organisation, openPhone }) => {
 	const page = await openPhone({ email: organisation.people.admin.email });
+	await disableTimeout(page, REQUEST_TIMEOUT_MS);
 	const releaseList = await holdRequests(page, "/invitations?*");
 	await openTab(page, "Approvals");
 	await pressButton(page, "Invitations");
@@ -154,7 +156,7 @@ test("invitations", async ({ organisation, openPhone }) => {
 	await captureScreen(page, "invitations-list");
 	await pressButton(page, /Inês Duarte/);
 	await captureScreen(page, "invitations-details");
-	await pressButton(page, "Cancel invitation");
+	await pressButton(page, "Withdraw");
 	await captureScreen(page, "invitations-cancel");
 	await pressButton(page, "Withdraw invitation");
 

@@ -4,6 +4,9 @@ import { expect, SMALL_VIEWPORT, test } from "../support/fixtures";
 import { openTab, pressButton, scanCode, setAirplaneMode } from "../support/phone";
 import { expectVerdict, holdRequests, openScanTab, selectSite } from "../support/scan";
 import { captureScreen } from "./captureScreen";
+import { disableTimeout, REQUEST_TIMEOUT_MS } from "./timeouts";
+
+const LOCAL_FALLBACK_DELAY_MS = 2000;
 
 test("scan, online", async ({ organisation: { people }, openPhone }) => {
 	const page = await openPhone({ email: people.verifier.email });
@@ -60,6 +63,23 @@ test("scan, offline", async ({ organisation: { people }, openPhone }) => {
 	await scanCode(page, await fetchCardToken(people.keiko.cardId));
 	await expectVerdict(page, "Can’t verify");
 	await captureScreen(page, "scan-unverifiable");
+});
+
+test("scan, checking and after a camera failure", async ({
+	organisation: { people },
+	openPhone,
+}) => {
+	const page = await openPhone({ email: people.verifier.email });
+	await openScanTab(page);
+	await disableTimeout(page, REQUEST_TIMEOUT_MS);
+	await disableTimeout(page, LOCAL_FALLBACK_DELAY_MS);
+	await holdRequests(page, "/verify");
+	await scanCode(page, await fetchCardToken(people.holder.cardId));
+	await expectVerdict(page, "Checking…");
+	await captureScreen(page, "scan-checking");
+
+	await page.evaluate(() => window.crewmarkPreview.emitCameraError());
+	await captureScreen(page, "scan-camera-failed");
 });
 
 test("scan, without the camera", async ({ organisation: { people }, openPhone }) => {
