@@ -30,10 +30,12 @@ create function get_current_time() returns timestamptz language sql stable
 create function get_local_date(time_zone text, instant timestamptz) returns date language sql stable
   return (instant at time zone time_zone)::date;
 
--- The first instant after calendar_date in time_zone.
+-- The first instant after calendar_date in time_zone. Where midnight occurs twice, as in
+-- America/Havana, AT TIME ZONE selects the later one, so the end of 23:59:59 is taken instead.
 create function get_end_of_date(time_zone text, calendar_date date) returns timestamptz
 language sql stable
-  return (calendar_date + 1)::timestamp at time zone time_zone;
+  return least((calendar_date + 1)::timestamp at time zone time_zone,
+               (calendar_date + time '23:59:59') at time zone time_zone + interval '1 second');
 
 -- Lower case without accents, for search and sorting.
 create function normalise_text(value text) returns text language sql immutable parallel safe
