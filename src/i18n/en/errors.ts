@@ -20,7 +20,7 @@ export const errors = {
 	membership_not_pending: "This request has already been decided.",
 	confirmation_failed: "That password or code isn’t right.",
 	sign_in_locked: "Too many attempts. Sign-in is locked for now.",
-	mail_unavailable: "We couldn’t send the e-mail. Try again in a moment.",
+	mail_unavailable: "We couldn’t send the e-mail. Check the address, or try again in a moment.",
 
 	// Cards and verification
 	card_not_active: "This card isn’t active.",

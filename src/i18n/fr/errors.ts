@@ -22,7 +22,8 @@ export const errors: typeof english = {
 	membership_not_pending: "Cette demande a déjà été traitée.",
 	confirmation_failed: "Ce mot de passe ou ce code est incorrect.",
 	sign_in_locked: "Trop de tentatives. La connexion est bloquée pour le moment.",
-	mail_unavailable: "L’e-mail n’a pas pu être envoyé. Réessayez dans un instant.",
+	mail_unavailable:
+		"L’e-mail n’a pas pu être envoyé. Vérifiez l’adresse ou réessayez dans un instant.",
 
 	// Cards and verification
 	card_not_active: "Cette carte n’est pas active.",
