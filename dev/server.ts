@@ -9,7 +9,8 @@ async function main(): Promise<void> {
 		databaseUrl: getDevelopmentDatabaseUrl(),
 		host,
 		port,
-		onMail: ({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n${text}\n`),
+		// The subject of a sign-in mail contains its code.
+		onMail: ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`),
 	});
 	stopOnSignal(server);
 	console.log(`Crewmark API: http://${host}:${server.port}`);
