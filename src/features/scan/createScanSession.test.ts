@@ -51,6 +51,40 @@ describe("readCode", () => {
 		expect(getState().scan).toMatchObject({ token: otherToken, result: null });
 	});
 
+	it("checks each of two valid codes once while both are in view", () => {
+		const { readCode, reportResult } = createStartedSession(VALID);
+
+		for (let count = 0; count < 10; count++) {
+			readCode(count % 2 === 0 ? otherToken : token);
+			reportResult.at(-1)(VALID);
+		}
+
+		expect(reportResult).toHaveLength(2);
+	});
+
+	it("checks a refused code again when it follows the next person's Valid", () => {
+		const { readCode, reportResult, getState } = createStartedSession(INVALID);
+		getState().dismissScan();
+		readCode(otherToken);
+		reportResult[1](VALID);
+
+		readCode(token);
+
+		expect(getState().scan).toMatchObject({ token, result: null });
+	});
+
+	it("checks an earlier code again when it returns during the next person's check", () => {
+		const { clock, readCode, reportResult, getState } = createStartedSession(VALID);
+		clock.advance(120_000);
+		readCode(otherToken);
+		readCode(token);
+		reportResult[1](VALID);
+
+		readCode(token);
+
+		expect(getState().scan).toMatchObject({ token, result: null });
+	});
+
 	it("keeps a Valid while its code stays in view", () => {
 		const { clock, readCode, reportResult } = createStartedSession(VALID);
 

@@ -35,7 +35,19 @@ export function createScanSession({
 	random,
 	checkScan,
 }: ScanSessionDependencies): ScanSession {
-	let lastRead = { token: null as string | null, atMs: 0 };
+	// The latest scan's code, and those of the Valid results that led to it without a dismissal:
+	// two valid codes in view would otherwise replace each other indefinitely.
+	const lastReadMsByToken = new Map<string, number>();
+
+	/** Returns true for a code that was checked and has stayed in view, and records the read. */
+	function trackRepeat(token: string, scan: Scan | null): boolean {
+		const nowMs = clock.getMonotonicTimeMs();
+		const elapsedMs = nowMs - (lastReadMsByToken.get(token) ?? Number.NEGATIVE_INFINITY);
+		if (!scan) return elapsedMs < DISMISSED_REPEAT_DELAY_MS;
+		const isRepeat = elapsedMs < DISPLAYED_REPEAT_DELAY_MS;
+		if (isRepeat || token === scan.token) lastReadMsByToken.set(token, nowMs);
+		return isRepeat;
+	}
 
 	return createStore<ScanSessionState>((set, get) => {
 		function startScan(scan: Scan): void {
@@ -57,16 +69,12 @@ export function createScanSession({
 			readCode(text, site) {
 				const { scan, lateRefusals } = get();
 				const token = text.slice(0, MAX_TOKEN_LENGTH);
-				const nowMs = clock.getMonotonicTimeMs();
-				const repeatDelayMs = scan ? DISPLAYED_REPEAT_DELAY_MS : DISMISSED_REPEAT_DELAY_MS;
-				const isLastToken = token === lastRead.token;
-				const isRepeat = isLastToken && nowMs - lastRead.atMs < repeatDelayMs;
-				if (scan && isLastToken) lastRead.atMs = nowMs;
-				if (isRepeat) return;
+				if (trackRepeat(token, scan)) return;
 				// Only a Valid gives way to the next code without a tap.
 				if (lateRefusals.length > 0 || (scan && scan.result?.verdict !== "valid")) return;
 
-				lastRead = { token, atMs: nowMs };
+				if (!scan) lastReadMsByToken.clear();
+				lastReadMsByToken.set(token, clock.getMonotonicTimeMs());
 				const payload = decodeQrToken(token)?.payload ?? null;
 				startScan({ scanId: random.createUuid(), token, payload, site, result: null });
 			},
