@@ -51,6 +51,16 @@ it("loads the account from the server when the session file has another formatVe
 	expect(session.store.getState()).toMatchObject({ account: { email: holder.email } });
 });
 
+it("keeps no refreshToken after a sign-in that could not load the account", async () => {
+	const { api, session } = createStores(createTestServices({ apiUrl: "unsupported://offline" }));
+	await session.restore();
+	const tokens = { accessToken: "access", refreshToken: "refresh", organisationId: null };
+
+	await expect(session.start(tokens)).rejects.toThrow();
+
+	expect(await api.tokenManager.hasRefreshToken()).toBe(false);
+});
+
 it("leaves no file after sign-out", async () => {
 	const { services, session } = await signInHolder();
 

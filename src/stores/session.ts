@@ -130,7 +130,12 @@ export function createSession(services: Services, api: Api): Session {
 			}),
 		async start(tokens) {
 			await api.tokenManager.storeTokens(tokens);
-			await loadAccount(tokens.organisationId);
+			try {
+				await loadAccount(tokens.organisationId);
+			} finally {
+				// The next launch must not resume a sign-in that the user saw fail.
+				if (store.getState().status === "signedOut") await api.tokenManager.clearTokens();
+			}
 		},
 		async signOut() {
 			const refreshToken = await endSession(false);
