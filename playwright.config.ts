@@ -16,6 +16,7 @@ export default defineConfig({
 	},
 	projects: [
 		{ name: "e2e", testDir: "e2e", testMatch: "*.spec.ts" },
+		{ name: "bench", testDir: "e2e/bench", testMatch: "*.bench.ts", timeout: 240_000 },
 		{
 			name: "screenshots",
 			testDir: "e2e/screenshots",
