@@ -1,8 +1,9 @@
 import type { Page } from "@playwright/test";
 import { fetchCardToken } from "../../dev/testing/testApi";
-import { expect, test } from "../support/fixtures";
+import { expect, SMALL_VIEWPORT, test } from "../support/fixtures";
 import { waitForLiveCard } from "../support/holder";
 import { openSettingsPage, openTab, pressButton, scanCode } from "../support/phone";
+import { chooseRoster, createMixedRoster, openImport } from "../support/roster";
 import { expectVerdict, openScanTab } from "../support/scan";
 import { captureScreen } from "./captureScreen";
 
@@ -21,6 +22,7 @@ test("200 % text: sign-in", async ({ openPhone }) => {
 test("200 % text: holder", async ({ organisation: { people }, openPhone }) => {
 	const page = await openPhone({ email: people.holder.email, device });
 	await waitForLiveCard(page);
+	await expect(page.getByRole("img", { name: "Live QR code" })).toBeInViewport({ ratio: 1 });
 	await captureLargeText(page, "card");
 	await pressButton(page, /Card details/);
 	await captureLargeText(page, "card-details");
@@ -69,4 +71,34 @@ test("200 % text: organisation", async ({ organisation: { people }, openPhone })
 	const page = await openPhone({ email: people.admin.email, device });
 	await openSettingsPage(page, "Organisation");
 	await captureLargeText(page, "organisation");
+});
+
+test("200 % text: import", async ({ organisation, openPhone }) => {
+	const page = await openPhone({ email: organisation.people.admin.email, device });
+	await openImport(page);
+	await chooseRoster(page, createMixedRoster(organisation));
+	await expect(page.getByText("2 rows need correcting")).toBeAttached();
+	await captureLargeText(page, "import");
+});
+
+test("200 % text: pending", async ({ organisation: { people }, openPhone }) => {
+	const page = await openPhone({ email: people.tomas.email, device });
+	await expect(page.getByText("Awaiting administrator approval")).toBeVisible();
+	await captureLargeText(page, "pending");
+});
+
+test("200 % text: small and in French", async ({ organisation: { people }, openPhone }) => {
+	const options = { device, viewport: SMALL_VIEWPORT, locale: "fr-FR" };
+	const page = await openPhone({ email: people.admin.email, ...options });
+	await expect(page.getByRole("img", { name: "Code QR en direct" })).toBeAttached();
+	await captureLargeText(page, "card-small-fr");
+	await openTab(page, "Équipe");
+	await page.getByRole("radio", { name: "À renouveler" }).click();
+	await pressButton(page, "Tout sélectionner");
+	await captureLargeText(page, "selection-small-fr");
+	await openSettingsPage(page, "Organisation", "Réglages");
+	await captureLargeText(page, "organisation-small-fr");
+	await pressButton(page, "Retour");
+	await pressButton(page, "Appareils");
+	await captureLargeText(page, "devices-small-fr");
 });

@@ -6,6 +6,7 @@ import { openTab, pressButton, setAirplaneMode } from "../support/phone";
 import {
 	chooseGalleryPhoto,
 	chooseRoster,
+	createMixedRoster,
 	createRosterLine,
 	insertInvitation,
 	NEXT_YEAR,
@@ -17,20 +18,6 @@ import { captureScreen } from "./captureScreen";
 import { disableTimeout, REQUEST_TIMEOUT_MS } from "./timeouts";
 
 const CHANGE_FILE = "Change the file";
-
-function createMixedRoster({ people }) {
-	return [
-		`${ROSTER_HEADER},Phone`,
-		createRosterLine("ines.duarte@example.com", "Inês Duarte"),
-		createRosterLine("kofi.boateng@example.com", "Kofi Boateng"),
-		createRosterLine("long@example.com", LONGEST_NAME),
-		`${people.holder.email},,,Site supervisor,,${NEXT_YEAR + 1}-06-30`,
-		`${people.farid.email},,,Diver`,
-		people.verifier.email,
-		createRosterLine("noah.reid@example", "Noah Reid"),
-		"lena.fischer@example.com,Lena Fischer,visitor,Diver,,2020-01-31",
-	];
-}
 
 test("import preview", async ({ organisation, openPhone }) => {
 	const page = await openPhone({ email: organisation.people.admin.email });

@@ -1,6 +1,7 @@
 import type { FileChooser, Page } from "@playwright/test";
 import type { SeededOrganisation } from "../../dev/seed/types";
 import { executeSql } from "./database";
+import { LONGEST_NAME } from "./holder";
 import { openTab, pressButton } from "./phone";
 
 export const ROSTER_HEADER = "email,full_name,employment_type,role,site,expires_on";
@@ -58,4 +59,19 @@ export function insertInvitation(
 			isDeclined,
 		],
 	);
+}
+
+/** Rows to invite, to update, to skip and to correct. */
+export function createMixedRoster({ people }) {
+	return [
+		`${ROSTER_HEADER},Phone`,
+		createRosterLine("ines.duarte@example.com", "Inês Duarte"),
+		createRosterLine("kofi.boateng@example.com", "Kofi Boateng"),
+		createRosterLine("long@example.com", LONGEST_NAME),
+		`${people.holder.email},,,Site supervisor,,${NEXT_YEAR + 1}-06-30`,
+		`${people.farid.email},,,Diver`,
+		people.verifier.email,
+		createRosterLine("noah.reid@example", "Noah Reid"),
+		"lena.fischer@example.com,Lena Fischer,visitor,Diver,,2020-01-31",
+	];
 }

@@ -13,6 +13,9 @@ const { regular, medium, semibold, mono, monoMedium } = fontFamilies;
 
 export const MAX_FONT_SCALE = 2;
 
+/** Headers do not scroll, so their text scales less and leaves the screen to the content. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
 export const typography = {
 	display: { fontFamily: semibold, fontSize: 38, lineHeight: 44, letterSpacing: -1.1 },
 	title: { fontFamily: semibold, fontSize: 34, lineHeight: 41, letterSpacing: -1.1 },

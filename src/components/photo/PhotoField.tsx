@@ -13,6 +13,7 @@ import {
 	Touchable,
 	useAnnouncement,
 	useFieldBinding,
+	useIsLargeText,
 } from "@/components/ui";
 import type { PhotoSource } from "@/services/Services";
 import { createThemedStyles, radii, spacing, useTheme } from "@/theme";
@@ -47,6 +48,7 @@ export function PhotoField({
 	const { pickPhoto, previewUri, isUploading } = usePhotoUpload(membershipId, onChange);
 	const [isChoosingSource, setIsChoosingSource] = useState(false);
 	const errorText = value === "" && error ? t("people.photo.required") : error;
+	const isLargeText = useIsLargeText();
 	useAnnouncement(errorText);
 
 	function chooseSource(source: PhotoSource): void {
@@ -63,7 +65,7 @@ export function PhotoField({
 
 	return (
 		<View style={styles.field}>
-			<View style={styles.row}>
+			<View style={isLargeText ? styles.column : styles.row}>
 				{isReadOnly ? (
 					photo
 				) : (
@@ -83,7 +85,7 @@ export function PhotoField({
 						</View>
 					</Touchable>
 				)}
-				<View style={styles.details}>{children}</View>
+				<View style={[styles.details, !isLargeText && styles.fill]}>{children}</View>
 			</View>
 			{errorText ? (
 				<Text variant="caption" role="alert" color="danger">
@@ -116,7 +118,9 @@ export function PhotoField({
 const useStyles = createThemedStyles(({ colors }) => ({
 	field: { gap: spacing.md, paddingHorizontal: spacing.xs },
 	row: { flexDirection: "row", alignItems: "center", gap: spacing.lg + spacing.xs },
-	details: { flex: 1, gap: spacing.xs },
+	column: { alignItems: "flex-start", gap: spacing.lg },
+	details: { gap: spacing.xs, maxWidth: "100%" },
+	fill: { flex: 1 },
 	badge: {
 		position: "absolute",
 		right: -spacing.sm,

@@ -1,6 +1,15 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import { type ColorName, createThemedStyles, radii, sizes, spacing, useTheme } from "@/theme";
+import {
+	type ColorName,
+	createThemedStyles,
+	MAX_FONT_SCALE,
+	MAX_HEADER_FONT_SCALE,
+	radii,
+	sizes,
+	spacing,
+	useTheme,
+} from "@/theme";
 import { Icon, type IconComponent } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -60,6 +69,7 @@ export function Button({
 					variant={size === "regular" ? regularTextVariant : "calloutStrong"}
 					color={color}
 					align="center"
+					maxFontSizeMultiplier={size === "pill" ? MAX_HEADER_FONT_SCALE : MAX_FONT_SCALE}
 					style={styles.label}
 				>
 					{label}

@@ -8,8 +8,14 @@ type TextProps = NativeTextProps & {
 	align?: "left" | "center" | "right";
 };
 
-/** Titles start large, so they scale less: at 200 % a single word would not fit on a line. */
-const MAX_TITLE_FONT_SCALE = 1.4;
+/** Large variants scale less, as the systems' own do: at 200 % a word would not fit on a line. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+	display: 1.4,
+	title: 1.4,
+	monoLarge: 1.5,
+	name: 1.6,
+	heading: 1.7,
+};
 
 export function Text({
 	variant = "body",
@@ -20,10 +26,9 @@ export function Text({
 }: TextProps): ReactElement {
 	const { colors } = useTheme();
 	const defaultColor = variant === "label" ? "textMuted" : "textPrimary";
-	const isTitle = variant === "title" || variant === "display";
 	return (
 		<NativeText
-			maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
+			maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
 			style={[
 				typography[variant],
 				{ color: colors[color ?? defaultColor], textAlign: align },

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { sizes, spacing, type Tone, toneColors, useTheme } from "@/theme";
 import { Icon, type IconComponent } from "../Icon";
+import { useIsLargeText } from "../layout/Columns";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
 import { useAnnouncement } from "./announce";
@@ -24,13 +25,20 @@ export function Banner({
 }: BannerProps): ReactElement {
 	const { colors } = useTheme();
 	const { foreground, background } = toneColors[tone];
+	const isStacked = useIsLargeText() && action !== undefined;
 	const isAlert = tone === "danger";
 	useAnnouncement(isAlert ? (title ?? message) : null);
 
 	return (
-		<View style={[styles.banner, { backgroundColor: colors[background] }]}>
-			{icon && <Icon icon={icon} size={17} color={foreground} />}
-			<View accessible role={isAlert ? "alert" : "status"} style={styles.text}>
+		<View
+			style={[styles.banner, isStacked && styles.stacked, { backgroundColor: colors[background] }]}
+		>
+			{icon && !isStacked && <Icon icon={icon} size={17} color={foreground} />}
+			<View
+				accessible
+				role={isAlert ? "alert" : "status"}
+				style={[styles.text, !isStacked && styles.fill]}
+			>
 				{title ? (
 					<Text variant="calloutStrong" color={foreground}>
 						{title}
@@ -59,7 +67,9 @@ const styles = StyleSheet.create({
 		paddingHorizontal: 14,
 		borderRadius: 14,
 	},
-	text: { flex: 1, gap: 2, paddingVertical: 10 },
+	stacked: { flexDirection: "column", alignItems: "flex-start", gap: 0, paddingBottom: spacing.sm },
+	text: { gap: 2, paddingVertical: 10 },
+	fill: { flex: 1 },
 	action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: "center" },
 	actionLabel: { textAlign: "right", textDecorationLine: "underline" },
 });

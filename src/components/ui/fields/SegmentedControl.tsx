@@ -66,7 +66,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
 	segment: {
 		minHeight: sizes.touchTarget,
 		justifyContent: "center",
-		paddingHorizontal: spacing.xs,
+		padding: spacing.xs,
 		borderRadius: radii.control - TRACK_PADDING,
 	},
 	selected: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.control },

@@ -3,9 +3,10 @@ import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { sizes, spacing } from "@/theme";
+import { MAX_HEADER_FONT_SCALE, sizes, spacing } from "@/theme";
 import { IconButton } from "../IconButton";
 import { Text } from "../Text";
+import { useIsLargeText } from "./Columns";
 
 type StackHeaderProps = {
 	title?: string;
@@ -21,7 +22,8 @@ type StackHeaderProps = {
 export function StackHeader({ title, actions, onBack, children }: StackHeaderProps): ReactElement {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const sideStyle = [styles.side, Boolean(actions) && styles.wideSide];
+	const isLargeText = useIsLargeText();
+	const sideStyle = [styles.side, Boolean(actions) && !isLargeText && styles.wideSide];
 	return (
 		<View style={styles.header}>
 			<View style={styles.row}>
@@ -38,6 +40,7 @@ export function StackHeader({ title, actions, onBack, children }: StackHeaderPro
 						role="heading"
 						align="center"
 						numberOfLines={2}
+						maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
 						style={styles.title}
 					>
 						{title}
@@ -69,5 +72,5 @@ const styles = StyleSheet.create({
 	side: { flexDirection: "row", gap: spacing.sm, minWidth: sizes.compactControl },
 	wideSide: { minWidth: SIDE_MIN_WIDTH },
 	actions: { justifyContent: "flex-end" },
-	title: { flex: 1 },
+	title: { flex: 1, minWidth: 0 },
 });

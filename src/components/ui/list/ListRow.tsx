@@ -21,13 +21,15 @@ type ListRowProps = {
 	value?: string;
 	/** Such as a `Badge`. */
 	trailing?: ReactNode;
+	/** An icon or an `IconButton`. Unlike `trailing`, it stays at the end under large text. */
+	accessory?: ReactNode;
 	hasChevron?: boolean;
 	isDestructive?: boolean;
 	isDisabled?: boolean;
 	/** When defined, the row is a `selectionRole` control and shows a selection mark. */
 	isSelected?: boolean;
 	selectionRole?: "checkbox" | "radio" | "switch";
-	/** Truncates the title and the subtitle. By default they wrap. */
+	/** Truncates the title and the subtitle, at twice as many lines under large text. By default they wrap. */
 	numberOfLines?: number;
 	onPress?(): void;
 	/** Requires `onPress`. */
@@ -43,6 +45,7 @@ export function ListRow({
 	leading,
 	value,
 	trailing,
+	accessory,
 	hasChevron = false,
 	isDestructive = false,
 	isDisabled = false,
@@ -55,6 +58,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
 	const styles = useStyles();
 	const isLargeText = useIsLargeText();
+	const lineCount = numberOfLines && isLargeText ? numberOfLines * 2 : numberOfLines;
 	const isSelectable = isSelected !== undefined;
 	const Mark = selectionRole === "switch" ? SwitchMark : SelectionMark;
 
@@ -66,12 +70,12 @@ export function ListRow({
 					<Text
 						variant="bodyStrong"
 						color={isDestructive ? "danger" : "textPrimary"}
-						numberOfLines={numberOfLines}
+						numberOfLines={lineCount}
 					>
 						{title}
 					</Text>
 					{subtitle ? (
-						<Text variant="caption" color="textMuted" numberOfLines={numberOfLines}>
+						<Text variant="caption" color="textMuted" numberOfLines={lineCount}>
 							{subtitle}
 						</Text>
 					) : null}
@@ -88,6 +92,7 @@ export function ListRow({
 				) : null}
 				{trailing}
 			</View>
+			{accessory}
 			{isSelectable && <Mark isSelected={isSelected} />}
 			{hasChevron && <Icon icon={ChevronRight} size={18} color="textMuted" />}
 		</>

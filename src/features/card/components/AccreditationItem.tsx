@@ -6,6 +6,7 @@ import { AccreditationBadge } from "@/components/card/AccreditationBadge";
 import { Columns, LabelledValue, Text } from "@/components/ui";
 import { useDateFormatter } from "@/i18n";
 import { spacing } from "@/theme";
+import { BadgedTitle } from "./BadgedTitle";
 
 export function AccreditationItem({
 	accreditation,
@@ -17,17 +18,14 @@ export function AccreditationItem({
 	const { name, issuer, number, expiresOn, notes, state } = accreditation;
 	return (
 		<View style={styles.item}>
-			<View style={styles.titleRow}>
-				<View style={styles.title}>
-					<Text variant="bodyStrong">{name}</Text>
-					{issuer ? (
-						<Text variant="footnote" color="textMuted">
-							{issuer}
-						</Text>
-					) : null}
-				</View>
-				<AccreditationBadge state={state} />
-			</View>
+			<BadgedTitle badge={<AccreditationBadge state={state} />}>
+				<Text variant="bodyStrong">{name}</Text>
+				{issuer ? (
+					<Text variant="footnote" color="textMuted">
+						{issuer}
+					</Text>
+				) : null}
+			</BadgedTitle>
 			<Columns>
 				<LabelledValue
 					label={t("common.fields.expires")}
@@ -48,6 +46,4 @@ export function AccreditationItem({
 
 const styles = StyleSheet.create({
 	item: { gap: spacing.md, padding: spacing.lg },
-	titleRow: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
-	title: { flex: 1, gap: 2 },
 });

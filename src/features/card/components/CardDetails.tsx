@@ -2,7 +2,6 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import type { Card } from "@/api/generated";
 import { StatusBadge } from "@/components/card/StatusBadge";
 import {
@@ -16,8 +15,8 @@ import {
 	Text,
 } from "@/components/ui";
 import { useDateFormatter } from "@/i18n";
-import { spacing } from "@/theme";
 import { AccreditationItem } from "./AccreditationItem";
+import { BadgedTitle } from "./BadgedTitle";
 
 type CardProps = { card: Card };
 
@@ -26,15 +25,12 @@ function Overview({ card }: CardProps): ReactElement {
 	const { formatDate } = useDateFormatter();
 	return (
 		<Panel>
-			<View style={styles.titleRow}>
-				<View style={styles.title}>
-					<Text variant="heading">{card.fullName}</Text>
-					<Text variant="callout" color="textSecondary">
-						{card.role.name} · {card.site.name}
-					</Text>
-				</View>
-				<StatusBadge status={card.displayStatus} />
-			</View>
+			<BadgedTitle badge={<StatusBadge status={card.displayStatus} />}>
+				<Text variant="heading">{card.fullName}</Text>
+				<Text variant="callout" color="textSecondary">
+					{card.role.name} · {card.site.name}
+				</Text>
+			</BadgedTitle>
 			{card.status !== "active" && card.statusReason ? (
 				<LabelledValue label={t("card.details.statusReason")} value={card.statusReason} />
 			) : null}
@@ -108,8 +104,3 @@ export function CardDetails({ card }: CardProps): ReactElement {
 		</>
 	);
 }
-
-const styles = StyleSheet.create({
-	titleRow: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
-	title: { flex: 1, gap: 2 },
-});

@@ -6,7 +6,15 @@ import Animated from "react-native-reanimated";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 import type { EmploymentType } from "@/api/generated";
 import { Icon, Logo, Text, Touchable, useIsLargeText } from "@/components/ui";
-import { createThemedStyles, motion, radii, sizes, spacing, useTheme } from "@/theme";
+import {
+	createThemedStyles,
+	MAX_HEADER_FONT_SCALE,
+	motion,
+	radii,
+	sizes,
+	spacing,
+	useTheme,
+} from "@/theme";
 import { useIsCompact } from "../hooks/useIsCompact";
 
 type CardFrameProps = {
@@ -69,13 +77,19 @@ export function CardFrame({
 					style={styles.organisation}
 				>
 					<Logo variant="glyph" size={23} />
-					<Text variant="headline" color="onFill" numberOfLines={2} style={styles.name}>
+					<Text
+						variant="headline"
+						color="onFill"
+						numberOfLines={2}
+						maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+						style={styles.name}
+					>
 						{organisationName}
 					</Text>
 					<Icon icon={ChevronsUpDown} size={15} color="onFill" />
 				</Touchable>
 				{employmentType && (
-					<Text variant="label" color="onFill">
+					<Text variant="label" color="onFill" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
 						{t(`common.employmentType.${employmentType}`)}
 					</Text>
 				)}
@@ -104,7 +118,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
 		backgroundColor: colors.neutralFill,
 	},
 	regularHeader: { paddingVertical: 5 },
-	stackedHeader: { flexWrap: "wrap", paddingVertical: spacing.sm },
+	stackedHeader: { flexWrap: "wrap", paddingBottom: spacing.sm },
 	organisation: {
 		flexDirection: "row",
 		alignItems: "center",

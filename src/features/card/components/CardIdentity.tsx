@@ -4,12 +4,11 @@ import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 import Svg, { Line } from "react-native-svg";
 import type { Card } from "@/api/generated";
-import { formatCardNumber } from "@/components/card/formatCardNumber";
 import { StatusBadge } from "@/components/card/StatusBadge";
-import { Avatar, LabelledValue, Text, useIsLargeText } from "@/components/ui";
-import { useDateFormatter } from "@/i18n";
+import { Avatar, Text, useIsLargeText } from "@/components/ui";
 import { motion, spacing, useTheme } from "@/theme";
 import { useIsCompact } from "../hooks/useIsCompact";
+import { CardFacts } from "./CardFacts";
 
 /** A longer name takes a smaller type size, so that it leaves room for the QR. */
 const MAX_SHORT_NAME_LENGTH = 22;
@@ -19,7 +18,6 @@ type CardIdentityProps = { card: Card; photoUri: string | null };
 export function CardIdentity({ card, photoUri }: CardIdentityProps): ReactElement {
 	const { t } = useTranslation();
 	const { colors } = useTheme();
-	const { formatDate } = useDateFormatter();
 	const isCompact = useIsCompact();
 	const isLargeText = useIsLargeText();
 	const shortNameVariant = isCompact ? "heading" : "name";
@@ -51,17 +49,7 @@ export function CardIdentity({ card, photoUri }: CardIdentityProps): ReactElemen
 					</Animated.View>
 				</View>
 			</View>
-			<View style={[styles.facts, isLargeText && styles.stacked]}>
-				<LabelledValue label={t("common.fields.site")} value={card.site.name} />
-				<LabelledValue
-					label={t("common.fields.cardNumber")}
-					value={formatCardNumber(card.cardNumber)}
-					isMonospace
-				/>
-				<View>
-					<LabelledValue label={t("common.fields.expires")} value={formatDate(card.expiresOn)} />
-				</View>
-			</View>
+			{!isLargeText && <CardFacts card={card} />}
 			{!isCompact && (
 				<Svg aria-hidden width="100%" height={1}>
 					<Line x2="100%" y1={0.5} y2={0.5} stroke={colors.border} strokeDasharray="3 3" />
@@ -77,6 +65,5 @@ const styles = StyleSheet.create({
 	person: { flexDirection: "row", gap: spacing.lg },
 	summary: { justifyContent: "space-between", gap: spacing.xs },
 	fill: { flex: 1 },
-	facts: { flexDirection: "row", justifyContent: "space-between", gap: spacing.md },
-	stacked: { flexDirection: "column" },
+	stacked: { flexDirection: "column", gap: spacing.sm },
 });

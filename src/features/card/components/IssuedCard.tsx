@@ -3,13 +3,14 @@ import Award from "lucide-react-native/icons/award";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner, ListGroup, ListRow } from "@/components/ui";
+import { Banner, ListGroup, ListRow, useIsLargeText } from "@/components/ui";
 import { useIsServerReachable } from "@/stores/StoresContext";
 import { describeAccreditations, describeCardExpiry } from "../describeCard";
 import type { IssuedCardView } from "../hooks/useCardView";
 import { useQrCode } from "../hooks/useQrCode";
 import { useRecordCardView } from "../hooks/useRecordCardView";
 import { useStatusFeedback } from "../hooks/useStatusFeedback";
+import { CardFacts } from "./CardFacts";
 import { CardFrame } from "./CardFrame";
 import { CardIdentity } from "./CardIdentity";
 import { OfflineBanner } from "./OfflineBanner";
@@ -22,6 +23,7 @@ export function IssuedCard({ view, onSwitchOrganisation }: IssuedCardProps): Rea
 	const { card, snapshot, photoUri } = view;
 	const { t } = useTranslation();
 	const navigation = useNavigation();
+	const isLargeText = useIsLargeText();
 	const code = useQrCode(card, snapshot.offlineToken);
 	const isOffline = !useIsServerReachable() || code?.kind === "offline";
 	const expiryNotice = isOffline ? null : describeCardExpiry(card, t);
@@ -41,6 +43,7 @@ export function IssuedCard({ view, onSwitchOrganisation }: IssuedCardProps): Rea
 			>
 				<CardIdentity card={card} photoUri={photoUri} />
 				{status === "active" ? <QrPanel code={code} /> : <StatusNotice status={status} />}
+				{isLargeText && <CardFacts card={card} />}
 			</CardFrame>
 			<ListGroup>
 				<ListRow

@@ -38,7 +38,7 @@ export function RequirementsSection({ site }: { site: Site }): ReactElement {
 						key={requirement.id}
 						icon={Award}
 						title={requirement.name}
-						trailing={
+						accessory={
 							<IconButton
 								icon={X}
 								variant="plain"

@@ -35,7 +35,7 @@ export function AccountSummary(): ReactElement {
 					title={organisationName}
 					subtitle={description}
 					aria-label={`${organisationName}, ${description}, ${t("membership.switcher.open")}`}
-					trailing={<Icon icon={ChevronsUpDown} size={18} color="textMuted" />}
+					accessory={<Icon icon={ChevronsUpDown} size={18} color="textMuted" />}
 					onPress={() => setIsSwitcherOpen(true)}
 				/>
 			</ListGroup>
