@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
-import { createThemedStyles, radii, sizes, spacing } from "@/theme";
+import { createThemedStyles, MAX_HEADER_FONT_SCALE, radii, sizes, spacing } from "@/theme";
 import { Icon, type IconComponent } from "../Icon";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
@@ -34,7 +34,13 @@ export function Chip({
 			style={styles.target}
 		>
 			<View style={[styles.chip, isSelected && styles.selected]}>
-				<Text variant="footnoteStrong" color={color} numberOfLines={1} style={styles.label}>
+				<Text
+					variant="footnoteStrong"
+					color={color}
+					numberOfLines={1}
+					maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+					style={styles.label}
+				>
 					{label}
 				</Text>
 				{icon && <Icon icon={icon} size={15} color={color} />}

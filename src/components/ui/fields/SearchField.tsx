@@ -3,7 +3,7 @@ import X from "lucide-react-native/icons/x";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "@/theme";
+import { MAX_HEADER_FONT_SCALE, spacing } from "@/theme";
 import { Icon } from "../Icon";
 import { IconButton } from "../IconButton";
 import { BaseTextInput } from "./BaseTextInput";
@@ -27,6 +27,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
 			<BaseTextInput
 				{...props}
 				role="searchbox"
+				maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
 				aria-label={props.placeholder}
 				autoCapitalize="none"
 				autoCorrect={false}

@@ -39,7 +39,8 @@ export function StackHeader({ title, actions, onBack, children }: StackHeaderPro
 						variant="headline"
 						role="heading"
 						align="center"
-						numberOfLines={2}
+						numberOfLines={isLargeText ? 1 : 2}
+						adjustsFontSizeToFit={isLargeText}
 						maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
 						style={styles.title}
 					>

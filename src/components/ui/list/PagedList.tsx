@@ -10,7 +10,7 @@ import { Section } from "../layout/Section";
 import { useRefreshState } from "../layout/useRefreshState";
 import { ListCell } from "./ListGroup";
 import { ListSkeleton } from "./ListSkeleton";
-import { SELECTION_BAR_CLEARANCE } from "./SelectionBar";
+import { useSelectionBarClearance } from "./SelectionBar";
 
 /** Satisfied by the result of `useQuery` and of `useInfiniteQuery`. */
 type ListQuery = {
@@ -56,7 +56,8 @@ export function PagedList<Item>({
 }: PagedListProps<Item>): ReactElement {
 	const { colors } = useTheme();
 	const { isRefreshing, startRefresh } = useRefreshState(query.refetch);
-	const paddingBottom = useBottomInset() + (hasSelectionBar ? SELECTION_BAR_CLEARANCE : spacing.lg);
+	const selectionBarClearance = useSelectionBarClearance();
+	const paddingBottom = useBottomInset() + (hasSelectionBar ? selectionBarClearance : spacing.lg);
 	const headerElement = header ? <View style={styles.header}>{header}</View> : null;
 	const scrollProps = {
 		style: styles.list,

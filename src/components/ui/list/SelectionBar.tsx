@@ -7,13 +7,18 @@ import Animated from "react-native-reanimated";
 import { createThemedStyles, motion, radii, spacing } from "@/theme";
 import { useAnnouncement } from "../feedback/announce";
 import { IconButton } from "../IconButton";
-import { Columns } from "../layout/Columns";
+import { Columns, useIsLargeText } from "../layout/Columns";
 import { useBottomInset } from "../layout/Screen";
 import { Text } from "../Text";
 import { useBackHandler } from "../useBackHandler";
 
-/** The bottom padding that lets a list scroll clear of the bar. */
-export const SELECTION_BAR_CLEARANCE = 140;
+const CLEARANCE = 140;
+const LARGE_TEXT_CLEARANCE = 216;
+
+/** The bottom padding that lets a list scroll clear of the bar, whose buttons stack under large text. */
+export function useSelectionBarClearance(): number {
+	return useIsLargeText() ? LARGE_TEXT_CLEARANCE : CLEARANCE;
+}
 
 type SelectionBarProps = {
 	selectedCount: number;
