@@ -10,7 +10,9 @@ const VARIANTS: { variant: TokenVariant; label: string }[] = [
 	{ variant: "forged", label: "Forged code" },
 ];
 
-export function ScanControls({ getDevice }: { getDevice(): PreviewApi }): ReactElement {
+type ScanControlsProps = { getDevice(): PreviewApi; dismissResult(): void };
+
+export function ScanControls({ getDevice, dismissResult }: ScanControlsProps): ReactElement {
 	const cards = useQuery({ queryKey: ["cards"], queryFn: fetchCards });
 	const [selectedCardId, setSelectedCardId] = useState<string>();
 	const [pastedToken, setPastedToken] = useState("");
@@ -21,7 +23,9 @@ export function ScanControls({ getDevice }: { getDevice(): PreviewApi }): ReactE
 			if (!getDevice().getState().isScanning) {
 				throw new Error("Sign in as a verifier and open the Scan tab first.");
 			}
-			getDevice().emitScan(await getToken());
+			const token = await getToken();
+			dismissResult();
+			getDevice().emitScan(token);
 		},
 	});
 

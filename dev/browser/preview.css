@@ -2,7 +2,7 @@
 	display: flex;
 	flex: 1;
 	flex-wrap: wrap;
-	gap: 32px;
+	gap: 48px;
 	align-items: center;
 	justify-content: center;
 	padding: 16px;
@@ -13,14 +13,16 @@
 
 .desktop-preview iframe {
 	width: 390px;
-	height: 844px;
-	border: 8px solid light-dark(#1c1d1f, #3a3b3f);
-	border-radius: 52px;
+	height: clamp(660px, 100vh - 48px, 844px);
+	outline: 10px solid light-dark(#1c1d1f, #3a3b3f);
+	outline-offset: -1px;
+	border: 0;
+	border-radius: 44px;
 }
 
 .controls {
-	width: 300px;
-	padding: 20px;
+	width: 340px;
+	padding: 24px;
 	font:
 		14px / 1.4 system-ui,
 		sans-serif;
@@ -41,6 +43,25 @@
 
 .controls section + section {
 	margin-top: 24px;
+}
+
+.controls h1 {
+	margin: 0 0 20px;
+	font-size: 20px;
+}
+
+.controls code {
+	font:
+		13px ui-monospace,
+		monospace;
+	user-select: all;
+}
+
+.controls section > label {
+	display: flex;
+	gap: 6px;
+	align-items: center;
+	font-size: 13px;
 }
 
 .controls :is(h2, p, pre) {
@@ -76,6 +97,10 @@
 
 .controls button {
 	cursor: pointer;
+}
+
+.controls button:hover {
+	border-color: light-dark(#12408f, #8fb4ff);
 }
 
 .controls button:disabled {
