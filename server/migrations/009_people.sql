@@ -5,7 +5,7 @@ create index on memberships (org_id) where state = 'approved' and app_role = 'ad
 create index on card_proposals (org_id, card_number) where card_number is not null;
 create index on accreditations (org_id, name_key);
 
--- The People list searches, filters and counts two derived tables, because no index can span a
+-- The People list searches, filters and counts three derived tables, because no index can span a
 -- membership, its card and its accreditations. Only the triggers below write to them.
 
 -- One row per approved membership. The card columns are null without a card.
@@ -37,6 +37,24 @@ create table site_clearances (
   foreign key (org_id, membership_id) references memberships (org_id, id) on delete cascade
 );
 create index on site_clearances (org_id, cleared_until) where cleared_until is not null;
+
+-- The distinct dates on which the accreditations of a membership's non-revoked card end.
+create table accreditation_expiries (
+  membership_id uuid not null,
+  org_id uuid not null,
+  expires_on date not null,
+  primary key (membership_id, expires_on),
+  foreign key (org_id, membership_id) references memberships (org_id, id) on delete cascade
+);
+create index on accreditation_expiries (org_id, expires_on) include (membership_id);
+
+-- The last expiry of each name, because a longer-lasting accreditation of that name is its renewal.
+create function list_accreditation_expiries(card_id uuid)
+returns table (name text, expires_on date) language sql stable
+begin atomic
+  select min(a.name), max(a.expires_on) from accreditations a where a.identity_id = card_id
+  group by a.name_key having every(a.expires_on is not null);
+end;
 
 create function refresh_person_summaries(membership_ids uuid[]) returns void language plpgsql as $$
 begin
@@ -76,6 +94,17 @@ begin
   where k.cleared_until is distinct from excluded.cleared_until;
 end $$;
 
+create function refresh_accreditation_expiries(card_ids uuid[]) returns void language plpgsql as $$
+begin
+  delete from accreditation_expiries e using identity_records c
+  where c.id = any (card_ids) and c.is_current and e.membership_id = c.membership_id;
+
+  insert into accreditation_expiries
+  select distinct c.membership_id, c.org_id, e.expires_on
+  from identity_records c, list_accreditation_expiries(c.id) e
+  where c.id = any (card_ids) and c.status <> 'revoked';
+end $$;
+
 create function refresh_people_tables() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
@@ -86,11 +115,14 @@ begin
       if tg_op = 'UPDATE' then
         -- A concurrent change of requirements still sees a moved card at its previous site.
         perform from sites where id in (select site_id from previous_rows) for share;
+        perform refresh_accreditation_expiries(
+          array(select id from changed_rows where status = 'revoked'));
       end if;
       perform refresh_person_summaries(array(select membership_id from changed_rows));
       perform refresh_site_clearances(array(select id from changed_rows));
     when 'accreditations' then
       perform refresh_site_clearances(array(select identity_id from changed_rows));
+      perform refresh_accreditation_expiries(array(select identity_id from changed_rows));
     when 'site_requirements' then
       perform from sites where id in (select site_id from changed_rows) for no key update;
       perform refresh_site_clearances(array(
@@ -178,7 +210,12 @@ begin
     from person_summaries s
     left join site_clearances k on k.membership_id = s.membership_id
     where s.org_id = admin_org_id
-      and is_in_state(state, s.status, s.expires_on, k.cleared_until, today)
+      and case when state = 'expiring_accreditation'
+            then s.membership_id in (
+              select e.membership_id from accreditation_expiries e
+              where e.org_id = admin_org_id and e.expires_on between today and today + 30)
+            else is_in_state(state, s.status, s.expires_on, k.cleared_until, today)
+          end
       and (filter_site_id is null or s.site_id = filter_site_id)
       and (filter_employment_type is null or s.employment_type = filter_employment_type)
       and (indexed_patterns[1] is null or s.search_text like indexed_patterns[1])
@@ -191,12 +228,16 @@ begin
     limit row_limit;
 end $$;
 
-grant execute on function is_in_state, filter_people to crewmark_request;
+grant execute on function is_in_state, filter_people, list_accreditation_expiries
+  to crewmark_request;
 
 alter table person_summaries enable row level security;
 alter table site_clearances enable row level security;
-grant select on person_summaries, site_clearances to crewmark_request;
+alter table accreditation_expiries enable row level security;
+grant select on person_summaries, site_clearances, accreditation_expiries to crewmark_request;
 create policy admin_select on person_summaries for select
   using (org_id = (select get_authorised_org_id('admin')));
 create policy admin_select on site_clearances for select
+  using (org_id = (select get_authorised_org_id('admin')));
+create policy admin_select on accreditation_expiries for select
   using (org_id = (select get_authorised_org_id('admin')));

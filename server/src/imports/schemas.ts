@@ -49,7 +49,7 @@ export type RowErrorCode = keyof typeof MESSAGE_BY_ROW_ERROR_CODE;
 const rowErrorSchema = z
 	.object({
 		rowNumber: z.int(),
-		column: importColumnSchema.nullable().describe("Null for a fault of the whole row."),
+		column: z.union([importColumnSchema, z.null()]).describe("Null for a fault of the whole row."),
 		code: z.enum(Object.keys(MESSAGE_BY_ROW_ERROR_CODE) as RowErrorCode[]),
 		value: z.string(),
 		otherRowNumber: z.int().optional(),
@@ -71,7 +71,7 @@ const previewRowSchema = z
 		action: actionSchema,
 		email: z.string(),
 		fullName: z.string().nullable(),
-		employmentType: employmentTypeSchema.nullable(),
+		employmentType: z.union([employmentTypeSchema, z.null()]),
 		role: z.string().nullable(),
 		site: z.string().nullable(),
 		expiresOn: z.string().nullable(),
@@ -102,7 +102,9 @@ export const importPreviewSchema = z
 		newRoles: z.array(z.string()),
 		ignoredColumns: z.array(z.string()),
 		ignoredSheets: z.array(z.string()),
-		dateOrder: dateOrderSchema.nullable().describe("Null if no date depends on it, or unsettled."),
+		dateOrder: z
+			.union([dateOrderSchema, z.null()])
+			.describe("Null if no date depends on it, or unsettled."),
 		dateOrderQuestion: z.union([dateOrderQuestionSchema, z.null()]),
 		rows: z.array(previewRowSchema),
 	})

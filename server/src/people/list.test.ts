@@ -95,6 +95,7 @@ describe("GET /people filters", () => {
 				revoked: 1,
 				expired: 1,
 				expiring: 1,
+				expiring_accreditation: 0,
 				no_card: 1,
 				missing_accreditation: 1,
 			},
@@ -169,6 +170,60 @@ describe("GET /people?state=missing_accreditation", () => {
 		);
 
 		expect(await listMissing()).toEqual([]);
+	});
+});
+
+describe("GET /people?state=expiring_accreditation", () => {
+	/** Gives a holder each [name, expiresOn] accreditation. */
+	async function setUpAccreditations(...accreditations) {
+		const organisation = await createAdministeredOrganisation(server);
+		const { client } = organisation.admin;
+		const path = `/people/${(await organisation.createHolder()).membershipId}`;
+		for (const [name, expiresOn] of accreditations) {
+			await client.post(`${path}/accreditations`).send({ name, expiresOn });
+		}
+		const listExpiring = async () =>
+			(await client.get("/people?state=expiring_accreditation")).body.items.map(
+				({ card }) => card.expiringAccreditations,
+			);
+		return { client, path, listExpiring };
+	}
+
+	it.each([
+		["2027-03-09", []],
+		["2027-03-10", [["First aid"]]],
+		["2027-04-09", [["First aid"]]],
+		["2027-04-10", []],
+	])("on 10 March, lists for the expiry %s the names %j", async (expiresOn, expectedNames) => {
+		const { listExpiring } = await setUpAccreditations(["First aid", expiresOn]);
+
+		expect(await listExpiring()).toEqual(expectedNames);
+	});
+
+	it.each(["2028-03-20", null])("omits a person with a renewal until %s", async (expiresOn) => {
+		const { listExpiring } = await setUpAccreditations(
+			["First aid", "2027-03-20"],
+			["FIRST-AID", expiresOn],
+		);
+
+		expect(await listExpiring()).toEqual([]);
+	});
+
+	it("omits a revoked card", async () => {
+		const { client, path, listExpiring } = await setUpAccreditations(["First aid", "2027-03-20"]);
+
+		await client.post(`${path}/status`).send({ status: "revoked", reason: "Contract ended" });
+
+		expect(await listExpiring()).toEqual([]);
+	});
+
+	it("counts a person with two expiring accreditations once", async () => {
+		const { client } = await setUpAccreditations(
+			["First aid", "2027-03-20"],
+			["Welding", "2027-03-21"],
+		);
+
+		expect((await client.get("/people/counts")).body.byState.expiring_accreditation).toBe(1);
 	});
 });
 

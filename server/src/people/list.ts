@@ -47,7 +47,10 @@ export async function listPeople(
 					'expiryState', get_expiry_state(c.expires_on, today),
 					'missingAccreditations', array(
 						select name from list_site_requirements(c.site_id, c.id, today)
-						where not is_met order by name))
+						where not is_met order by name),
+					'expiringAccreditations', array(
+						select e.name from list_accreditation_expiries(c.id) e
+						where get_expiry_state(e.expires_on, today) = 'expiring' order by e.expires_on, e.name))
 				from identity_records c
 				join roles r on r.id = c.role_id
 				join sites s on s.id = c.site_id
@@ -62,20 +65,33 @@ export async function listPeople(
 	return createPage(rows, limit, (row): SortKey => [row.sortName, row.id]);
 }
 
+/** A query with one row per person in `state`, which lacks only the condition on org_id. */
+function selectPeopleInState(state: PersonState | null, today: string): Sql {
+	switch (state) {
+		case "expiring_accreditation":
+			return sql`
+				select distinct membership_id from accreditation_expiries
+				where expires_on between ${today} and ${today}::date + 30`;
+		case "missing_accreditation":
+			return sql`
+				select from site_clearances
+				where is_in_state(${state}, null, null, cleared_until, ${today})`;
+		default:
+			return sql`
+				select from person_summaries
+				where is_in_state(${state}, status, expires_on, null, ${today})`;
+	}
+}
+
 export async function countPeople(
 	transaction: Transaction,
 	organisationId: string,
 ): Promise<PeopleCounts> {
 	const { today } = await getOrganisationSummary(transaction, organisationId);
-	const selectCount = (state: PersonState | null): Sql => {
-		const matches =
-			state === "missing_accreditation"
-				? sql`site_clearances where is_in_state(${state}, null, null, cleared_until, ${today})`
-				: sql`person_summaries where is_in_state(${state}, status, expires_on, null, ${today})`;
-		return sql`(
-			select count(*)::int
-			from (select from ${matches} and org_id = ${organisationId} limit ${COUNT_LIMIT}) as matches)`;
-	};
+	const selectCount = (state: PersonState | null): Sql => sql`(
+		select count(*)::int from (
+			${selectPeopleInState(state, today)} and org_id = ${organisationId} limit ${COUNT_LIMIT}
+		) as matches)`;
 	const entries = personStateSchema.options.map(
 		(state) => sql`${state}::text, ${selectCount(state)}`,
 	);

@@ -26,11 +26,18 @@ const MAX_SELECTION_SIZE = 1000;
 export const countSchema = z.int().describe(`${COUNT_LIMIT} stands for that many or more.`);
 
 export const personStateSchema = z
-	.enum([...displayStatusSchema.options, "no_card", "expiring", "missing_accreditation"])
+	.enum([
+		...displayStatusSchema.options,
+		"no_card",
+		"expiring",
+		"expiring_accreditation",
+		"missing_accreditation",
+	])
 	.meta({
 		id: "PersonState",
 		description:
 			"A card's displayStatus, or no_card. expiring: the card has 30 days or fewer left. " +
+			"expiring_accreditation: an accreditation has 30 days or fewer left and no renewal. " +
 			"missing_accreditation: one that the card's site requires is absent or expired.",
 	});
 export type PersonState = z.infer<typeof personStateSchema>;
@@ -67,7 +74,10 @@ const cardSummarySchema = cardSchema
 		expiryState: true,
 		daysLeft: true,
 	})
-	.extend({ missingAccreditations: z.array(z.string()) })
+	.extend({
+		missingAccreditations: z.array(z.string()),
+		expiringAccreditations: z.array(z.string()),
+	})
 	.meta({ id: "CardSummary" });
 
 const memberShape = {

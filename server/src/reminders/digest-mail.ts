@@ -17,7 +17,7 @@ export function createDigestMail(
 			subject: `Expiring soon at ${organisationName}`,
 			paragraphs: [
 				`These cards and accreditations at ${organisationName} expire in the next 30 days:`,
-				"To renew the cards, open Crewmark and choose People, then Expiring. Holders get their own reminders about their accreditations.",
+				"To see whose they are, open People in Crewmark, then choose “Expiring” or “Accreditation expiring”. Holders get their own reminders.",
 			],
 			listItems: lines.map(
 				({ accreditationName, expiringCount, withinWeekCount }) =>
@@ -28,7 +28,7 @@ export function createDigestMail(
 			subject: `Expirations à venir chez ${organisationName}`,
 			paragraphs: [
 				`Ces cartes et habilitations de ${organisationName} expirent dans les 30 prochains jours :`,
-				"Pour renouveler les cartes, ouvrez l’onglet Équipe de Crewmark. Les titulaires reçoivent leurs propres rappels pour leurs habilitations.",
+				"Pour voir qui est concerné, ouvrez l’onglet Équipe de Crewmark, puis choisissez « Expire bientôt » ou « Habilitation à renouveler ». Les titulaires reçoivent leurs propres rappels.",
 			],
 			listItems: lines.map(
 				({ accreditationName, expiringCount, withinWeekCount }) =>

@@ -27,6 +27,7 @@ const ALL_APPROVED = allow(APPROVED, "all");
  * about the caller. Whatever is not listed is refused.
  */
 const MATRIX = {
+	accreditation_expiries: { select: ADMIN },
 	accreditations: { select: ADMIN_OR_APPROVED_OWN, insert: ADMIN, update: ADMIN, delete: ADMIN },
 	audit_entries: { select: ADMIN, insert: OWN },
 	audit_reasons: { select: ADMIN, insert: ADMIN },
@@ -68,7 +69,7 @@ async function createMemberWithRows(organisation, memberColumns) {
 
 	const entry = await insert("audit_entries", { actor_id: membershipId, action: "card.view_qr" });
 	await insert("audit_reasons", { ...person, audit_entry_id: entry.id, reason: "Lost" });
-	await insert("accreditations", { identity_id: cardId, name: "PTS" });
+	await insert("accreditations", { identity_id: cardId, name: "PTS", expires_on: date });
 	await insert("card_changes", { card_id: cardId, version: 1, status: "active" });
 	await insert("card_proposals", person);
 	await insert("deletion_requests", { ...person, user_id: userId, due_on: date });

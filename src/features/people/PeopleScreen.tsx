@@ -58,7 +58,7 @@ export function PeopleScreen(): ReactElement {
 				renderItem={(person) => (
 					<PersonRow
 						person={person}
-						showsMissingAccreditations={filter.state === "missing_accreditation"}
+						listedState={filter.state}
 						isSelected={selectedIds?.has(person.id)}
 						onPress={() => (selectedPeople ? selection.togglePerson(person) : openPerson(person))}
 						onLongPress={() => selection.togglePerson(person)}

@@ -8,6 +8,7 @@ export const people = {
 	days_other: "{{count}} days",
 	lastDay: "Last day",
 	missing: "Missing: {{names}}",
+	expiring: "Expiring: {{names}}",
 	menu: {
 		title: "More actions",
 		select: "Select people",
@@ -23,6 +24,7 @@ export const people = {
 		revoked: "Revoked",
 		expired: "Expired",
 		expiring: "Expiring",
+		expiring_accreditation: "Accreditation expiring",
 		missing_accreditation: "Missing accreditation",
 		no_card: "No card",
 	},

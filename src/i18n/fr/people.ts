@@ -10,6 +10,7 @@ export const people: typeof english = {
 	days_other: "{{count}} jours",
 	lastDay: "Dernier jour",
 	missing: "Manque : {{names}}",
+	expiring: "À renouveler : {{names}}",
 	menu: {
 		title: "Autres actions",
 		select: "Sélectionner des personnes",
@@ -25,6 +26,7 @@ export const people: typeof english = {
 		revoked: "Révoquées",
 		expired: "Expirées",
 		expiring: "À renouveler",
+		expiring_accreditation: "Habilitation à renouveler",
 		missing_accreditation: "Habilitation manquante",
 		no_card: "Sans carte",
 	},

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { CardSummary, PersonSummary } from "@/api/generated/types.gen";
+import type { CardSummary, PersonState, PersonSummary } from "@/api/generated/types.gen";
 import { STATUS_APPEARANCES } from "@/components/card/StatusBadge";
 import { PersonPhoto } from "@/components/photo/PersonPhoto";
 import { Badge, ListRow } from "@/components/ui";
@@ -8,24 +8,24 @@ import { DaysLeftBadge } from "./DaysLeftBadge";
 
 type PersonRowProps = {
 	person: PersonSummary;
-	showsMissingAccreditations: boolean;
+	/** The list's state filter, which selects the subtitle. */
+	listedState: PersonState | undefined;
 	/** Undefined outside selection mode. */
 	isSelected: boolean | undefined;
 	onPress(): void;
 	onLongPress(): void;
 };
 
-export function PersonRow({
-	person,
-	showsMissingAccreditations,
-	...rowProps
-}: PersonRowProps): ReactElement {
+export function PersonRow({ person, listedState, ...rowProps }: PersonRowProps): ReactElement {
 	const { t } = useTranslation();
 	const { fullName, email, card } = person;
 
 	function getSubtitle(): string {
 		if (!card) return email;
-		if (showsMissingAccreditations && card.missingAccreditations.length > 0) {
+		if (listedState === "expiring_accreditation" && card.expiringAccreditations.length > 0) {
+			return t("people.expiring", { names: card.expiringAccreditations.join(", ") });
+		}
+		if (listedState === "missing_accreditation" && card.missingAccreditations.length > 0) {
 			return t("people.missing", { names: card.missingAccreditations.join(", ") });
 		}
 		return `${card.role.name} · ${card.site.name}`;

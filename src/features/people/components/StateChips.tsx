@@ -8,6 +8,7 @@ const STATES: PersonState[] = [
 	"expiring",
 	"suspended",
 	"missing_accreditation",
+	"expiring_accreditation",
 	"no_card",
 	"expired",
 	"revoked",
