@@ -28,7 +28,7 @@ export function createDigestMail(
 			subject: `Expirations à venir chez ${organisationName}`,
 			paragraphs: [
 				`Ces cartes et habilitations de ${organisationName} expirent dans les 30 prochains jours :`,
-				"Pour voir qui est concerné, ouvrez l’onglet Équipe de Crewmark, puis choisissez « Expire bientôt » ou « Habilitation à renouveler ». Les titulaires reçoivent leurs propres rappels.",
+				"Pour voir qui est concerné, ouvrez l’onglet Équipe de Crewmark, puis choisissez « À renouveler » ou « Habilitation à renouveler ». Les titulaires reçoivent leurs propres rappels.",
 			],
 			listItems: lines.map(
 				({ accreditationName, expiringCount, withinWeekCount }) =>
