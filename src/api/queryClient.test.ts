@@ -30,6 +30,18 @@ it("offers a retry that completes a mutation after a network failure", async () 
 	expect(result).toBe("saved");
 });
 
+it("withdraws the retry when the mutation is submitted again", async () => {
+	const withdrawReport = jest.fn();
+	reportFailure.mockReturnValueOnce(withdrawReport);
+	const mutationFn = jest.fn().mockRejectedValueOnce(networkError).mockResolvedValue("saved");
+	const observer = new MutationObserver(queryClient, { gcTime: Infinity, mutationFn });
+	await observer.mutate("first").catch(() => {});
+
+	await observer.mutate("second");
+
+	expect(withdrawReport).toHaveBeenCalledTimes(1);
+});
+
 it("reports a refused mutation without a retry", async () => {
 	await runMutation({ mutationFn: () => Promise.reject(conflictError) });
 

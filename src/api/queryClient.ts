@@ -19,21 +19,26 @@ declare module "@tanstack/react-query" {
 	}
 }
 
-/** `retry` is present when repeating the request may succeed. */
-type ReportFailure = (error: unknown, retry?: () => void) => void;
+/**
+ * `retry` is present when repeating the request may succeed. Returns a function that withdraws
+ * the report.
+ */
+type ReportFailure = (error: unknown, retry?: () => void) => () => void;
 
 export function createQueryClient(reportFailure: ReportFailure): QueryClient {
+	const withdrawalsByMutation = new WeakMap<object, () => void>();
+
 	function handleError(
 		error: unknown,
 		{ isSilent, handledCodes = [] }: RequestMeta = {},
 		retry: () => Promise<unknown>,
-	): void {
+	): (() => void) | undefined {
 		// The session reacts to these two by leaving the screen.
 		if (hasErrorCode(error, "unauthenticated", "membership_not_approved")) return;
 		if (isSilent || hasErrorCode(error, ...handledCodes)) return;
 		// A failed retry is reported by this function again.
 		const retryRequest = (): void => void retry().catch(() => {});
-		reportFailure(error, isServerUnreachable(error) ? retryRequest : undefined);
+		return reportFailure(error, isServerUnreachable(error) ? retryRequest : undefined);
 	}
 
 	const queryClient: QueryClient = new QueryClient({
@@ -61,13 +66,19 @@ export function createQueryClient(reportFailure: ReportFailure): QueryClient {
 		}),
 		mutationCache: new MutationCache({
 			onError(error, variables, _result, mutation) {
-				handleError(error, mutation.meta, () => mutation.execute(variables));
+				const withdraw = handleError(error, mutation.meta, () => mutation.execute(variables));
+				if (withdraw && isServerUnreachable(error)) withdrawalsByMutation.set(mutation, withdraw);
 			},
 			// Any write can change any list or count, so all mounted queries are refetched.
 			onSuccess(_data, _variables, _result, mutation) {
 				if (!mutation.meta?.isReadOnly) void queryClient.invalidateQueries();
 			},
 		}),
+	});
+	// A mutation loses its observer when it is submitted again or its screen closes. Its Retry would
+	// then write twice, or write what the user has discarded.
+	queryClient.getMutationCache().subscribe((event) => {
+		if (event.type === "observerRemoved") withdrawalsByMutation.get(event.mutation)?.();
 	});
 	return queryClient;
 }

@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { ApiClientContext } from "@/api/ApiClientContext";
 import { getErrorMessage } from "@/api/errorMessage";
 import { createQueryClient } from "@/api/queryClient";
-import { dismissToast, showToast } from "@/components/ui";
+import { dismissToast, showToast, withdrawToast } from "@/components/ui";
 import { i18n } from "@/i18n";
 import { AccountContext, type ActiveAccount } from "@/stores/AccountContext";
 import { useStores } from "@/stores/StoresContext";
@@ -13,9 +13,11 @@ interface AccountScopeProps {
 	children: ReactNode;
 }
 
-function showFailureToast(error: unknown, retry?: () => void): void {
+function showFailureToast(error: unknown, retry?: () => void): () => void {
 	const action = retry && { label: i18n.t("common.retry"), onPress: retry };
-	showToast({ message: getErrorMessage(error), tone: "danger", action });
+	const toast = { message: getErrorMessage(error), tone: "danger", action } as const;
+	showToast(toast);
+	return () => withdrawToast(toast);
 }
 
 /** Owns the API client and query cache of one membership. Remount it to discard them. */

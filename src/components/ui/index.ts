@@ -8,7 +8,7 @@ export { ErrorBoundary } from "./feedback/ErrorBoundary";
 export { ProgressBar } from "./feedback/ProgressBar";
 export { Skeleton } from "./feedback/Skeleton";
 export { ToastViewport } from "./feedback/ToastViewport";
-export { dismissToast, showToast } from "./feedback/toastStore";
+export { dismissToast, showToast, withdrawToast } from "./feedback/toastStore";
 export { CodeInput, type CodeInputHandle } from "./fields/CodeInput";
 export { DateField } from "./fields/DateField";
 export { Chip, FilterChips } from "./fields/FilterChips";

@@ -17,3 +17,13 @@ export function showToast(toast: Toast): void {
 export function dismissToast(): void {
 	useToastStore.setState({ toast: null });
 }
+
+/** Dismisses `toast` unless another has replaced it. */
+export function withdrawToast(toast: Toast): void {
+	if (useToastStore.getState().toast === toast) dismissToast();
+}
+
+/** Dismisses the current toast if it offers an action. */
+export function dismissActionToast(): void {
+	if (useToastStore.getState().toast?.action) dismissToast();
+}

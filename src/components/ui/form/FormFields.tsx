@@ -1,6 +1,7 @@
 import { useStore } from "@tanstack/react-form";
 import type { ReactElement } from "react";
 import { Button, type ButtonProps } from "../Button";
+import { dismissActionToast } from "../feedback/toastStore";
 import { DateField, type DateFieldProps } from "../fields/DateField";
 import { SegmentedControl, type SegmentedControlProps } from "../fields/SegmentedControl";
 import { SelectField, type SelectFieldProps } from "../fields/SelectField";
@@ -30,7 +31,11 @@ export function useFieldBinding<Value>(): FieldBinding<Value> {
 	return {
 		value,
 		error: typeof error === "object" ? error.message : error,
-		onChange: (nextValue) => field.handleChange(nextValue),
+		onChange(nextValue) {
+			// A failed save's Retry would send the values from before this edit.
+			dismissActionToast();
+			field.handleChange(nextValue);
+		},
 	};
 }
 
