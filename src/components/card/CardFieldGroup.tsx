@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { zEmploymentType } from "@/api/generated/zod.gen";
 import { CatalogueField } from "@/components/catalogue/CatalogueField";
 import { Columns, withFieldGroup } from "@/components/ui";
 import { type CardFieldSource, getCardFieldValues } from "./cardFieldValues";
+import { useEmploymentTypeOptions } from "./useEmploymentTypeOptions";
 import { useExpiryRange } from "./useExpiryRange";
 
 /** The `fields` prop for a form that holds the card fields at its top level. */
@@ -25,10 +25,7 @@ export const CardFieldGroup = withFieldGroup({
 	render: function CardFieldInputs({ group, source }) {
 		const { t } = useTranslation();
 		const expiryRange = useExpiryRange();
-		const employmentTypes = zEmploymentType.options.map((value) => ({
-			value,
-			label: t(`common.employmentType.${value}`),
-		}));
+		const employmentTypes = useEmploymentTypeOptions();
 
 		return (
 			<>

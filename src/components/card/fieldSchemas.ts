@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { zPersonChanges, zReasonBody } from "@/api/generated/zod.gen";
+import { zListPeopleQuery, zPersonChanges, zReasonBody } from "@/api/generated/zod.gen";
 
 export const fullNameSchema = z
 	.string()
@@ -9,3 +9,5 @@ export const fullNameSchema = z
 
 /** For `ConfirmationSheet`'s `reason`. */
 export const MAX_REASON_LENGTH = zReasonBody.shape.reason.maxLength ?? undefined;
+
+export const MAX_SEARCH_LENGTH = zListPeopleQuery.shape.search.unwrap().maxLength ?? undefined;

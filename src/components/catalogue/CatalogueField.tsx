@@ -1,15 +1,15 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
+import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useApiClient } from "@/api/ApiClientContext";
 import { listRolesOptions, listSitesOptions } from "@/api/generated/@tanstack/react-query.gen";
-import { createRole, createSite } from "@/api/generated/sdk.gen";
 import type { NamedReference } from "@/api/generated/types.gen";
-import { SelectField, useFieldBinding } from "@/components/ui";
-import { NameSheet } from "./NameSheet";
+import { PickerField, SelectField, useFieldBinding } from "@/components/ui";
+import { AddEntrySheet, type CatalogueType } from "./AddEntrySheet";
 
 type CatalogueFieldProps = {
-	type: "role" | "site";
+	type: CatalogueType;
 	/** Stays on offer when it is archived, because a card may keep it. */
 	initialEntry?: NamedReference | null;
 };
@@ -20,44 +20,49 @@ export function CatalogueField({ type, initialEntry }: CatalogueFieldProps): Rea
 	const client = useApiClient();
 	const binding = useFieldBinding<string>();
 	const [isAdding, setIsAdding] = useState(false);
+	const [addedEntry, setAddedEntry] = useState<NamedReference>();
 
 	const roles = useQuery({ ...listRolesOptions({ client }), enabled: type === "role" });
 	const sites = useQuery({ ...listSitesOptions({ client }), enabled: type === "site" });
-	const creation = useMutation({
-		async mutationFn(name: string): Promise<NamedReference> {
-			const createEntry = type === "role" ? createRole : createSite;
-			return (await createEntry({ client, body: { name } })).data;
-		},
-		meta: { handledCodes: ["name_taken"] },
-		onSuccess(entry) {
-			binding.onChange(entry.id);
-			setIsAdding(false);
-		},
-	});
 
 	const { data } = type === "role" ? roles : sites;
 	const entries = [
 		...(data?.items.filter((entry) => !entry.archived) ?? []),
 		initialEntry,
-		creation.data,
+		addedEntry,
 	];
 	const namesById = new Map(
 		entries.flatMap((entry) => (entry ? [[entry.id, entry.name] as const] : [])),
 	);
-	const addLabel = t(`people.cardFields.add.${type}`);
+	const label = t(`common.fields.${type}`);
+	const addAction = { label: t(`people.cardFields.add.${type}`), onPress: () => setIsAdding(true) };
 
 	return (
 		<>
-			<SelectField
-				{...binding}
-				label={t(`common.fields.${type}`)}
-				options={[...namesById].map(([value, label]) => ({ value, label }))}
-				addAction={{ label: addLabel, onPress: () => setIsAdding(true) }}
-			/>
-			<NameSheet
+			{data && namesById.size === 0 ? (
+				<PickerField
+					label={label}
+					error={binding.error}
+					placeholder={addAction.label}
+					valueText={undefined}
+					icon={Plus}
+					onPress={addAction.onPress}
+				/>
+			) : (
+				<SelectField
+					{...binding}
+					label={label}
+					options={[...namesById].map(([value, name]) => ({ value, label: name }))}
+					addAction={addAction}
+				/>
+			)}
+			<AddEntrySheet
+				type={type}
 				isOpen={isAdding}
-				title={addLabel}
-				onSubmit={creation.mutateAsync}
+				onAdded={(entry) => {
+					setAddedEntry(entry);
+					binding.onChange(entry.id);
+				}}
 				onClose={() => setIsAdding(false)}
 			/>
 		</>

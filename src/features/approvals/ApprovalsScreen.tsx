@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import Images from "lucide-react-native/icons/images";
 import UserCheck from "lucide-react-native/icons/user-check";
 import UserPlus from "lucide-react-native/icons/user-plus";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ApprovalRequest } from "@/api/generated/types.gen";
 import {
@@ -17,13 +17,20 @@ import {
 } from "@/components/ui";
 import { RejectionSheet } from "./components/RejectionSheet";
 import { RequestPanel } from "./components/RequestPanel";
-import { useApprovalRequests } from "./hooks/useApprovals";
+import { useApprovalCount, useApprovalRequests } from "./hooks/useApprovals";
 
 export function ApprovalsScreen(): ReactElement {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const { query, requests } = useApprovalRequests();
 	const [requestToReject, setRequestToReject] = useState<ApprovalRequest | null>(null);
+
+	// The tab's count is polled. The list follows it, so that the two agree.
+	const approvalCount = useApprovalCount();
+	const { refetch } = query;
+	useEffect(() => {
+		if (approvalCount > 0 && navigation.isFocused()) void refetch({ cancelRefetch: false });
+	}, [approvalCount, navigation, refetch]);
 
 	const reviewLink = requests.some((request) => request.isComplete) && (
 		<ListGroup>
@@ -62,6 +69,7 @@ export function ApprovalsScreen(): ReactElement {
 				renderItem={(request) => (
 					<RequestPanel
 						request={request}
+						loadedAtMs={query.dataUpdatedAt}
 						onApprove={() => navigation.navigate("ApproveRequest", { request })}
 						onReject={() => setRequestToReject(request)}
 					/>
@@ -77,6 +85,12 @@ export function ApprovalsScreen(): ReactElement {
 							size="compact"
 							label={t("people.invite")}
 							onPress={() => navigation.navigate("InvitePerson")}
+						/>
+						<Button
+							variant="text"
+							size="compact"
+							label={t("approvals.empty.showInviteCode")}
+							onPress={() => navigation.navigate("Organisation")}
 						/>
 					</EmptyState>
 				}

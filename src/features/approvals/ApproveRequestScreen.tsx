@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
 import { useStore } from "@tanstack/react-form";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
@@ -12,6 +12,7 @@ import { zAppRole, zNewCard } from "@/api/generated/zod.gen";
 import { hasErrorCode } from "@/api/problem";
 import { CARD_FIELD_NAMES, CardFieldGroup } from "@/components/card/CardFieldGroup";
 import { getCardFieldValues } from "@/components/card/cardFieldValues";
+import { FullNameField } from "@/components/card/FullNameField";
 import { fullNameSchema } from "@/components/card/fieldSchemas";
 import { useAppRoleOptions } from "@/components/card/useAppRoleOptions";
 import { PhotoField } from "@/components/photo/PhotoField";
@@ -53,7 +54,6 @@ export function ApproveRequestScreen({
 	const { request } = route.params;
 	const { t } = useTranslation();
 	const { formatDateTime } = useDateFormatter();
-	const navigation = useNavigation();
 	const client = useApiClient();
 	const appRoleOptions = useAppRoleOptions();
 	const removeRequests = useRemoveRequests();
@@ -72,12 +72,11 @@ export function ApproveRequestScreen({
 	});
 	const hasCard = useStore(form.store, (state) => state.values.hasCard);
 	const hasChanges = useStore(form.store, (state) => !state.isDefaultValue);
-	const { discardSheet, allowNavigation } = useDiscardGuard(hasChanges);
+	const { discardSheet, leaveScreen } = useDiscardGuard(hasChanges);
 
 	function leaveDecidedRequest(): void {
 		removeRequests([request.id]);
-		allowNavigation();
-		navigation.goBack();
+		leaveScreen();
 	}
 
 	const approval = useMutation({
@@ -118,15 +117,7 @@ export function ApproveRequestScreen({
 						</PhotoField>
 					)}
 				</form.AppField>
-				<form.AppField name="fullName">
-					{(field) => (
-						<field.TextField
-							label={t("common.fields.fullName")}
-							autoCapitalize="words"
-							autoCorrect={false}
-						/>
-					)}
-				</form.AppField>
+				<form.AppField name="fullName">{() => <FullNameField />}</form.AppField>
 				<form.AppField name="appRole">
 					{(field) => (
 						<field.SelectField label={t("people.access.appRole.action")} options={appRoleOptions} />

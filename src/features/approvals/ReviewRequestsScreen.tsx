@@ -6,6 +6,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useApiClient } from "@/api/ApiClientContext";
 import { approveRequestsMutation } from "@/api/generated/@tanstack/react-query.gen";
+import { limitSelection } from "@/components/bulk/limitSelection";
+import { showBulkResult } from "@/components/bulk/showBulkResult";
 import {
 	Banner,
 	Button,
@@ -15,7 +17,6 @@ import {
 	Screen,
 	SelectionBar,
 	StackHeader,
-	showToast,
 } from "@/components/ui";
 import { PhotoTile } from "./components/PhotoTile";
 import { useApprovalRequests, useRemoveRequests } from "./hooks/useApprovals";
@@ -55,21 +56,18 @@ export function ReviewRequestsScreen(): ReactElement {
 
 	const approval = useMutation({
 		...approveRequestsMutation({ client }),
-		onSuccess({ changedIds, skippedIds }) {
-			const sentences = [t("approvals.review.done", { count: changedIds.length })];
-			if (skippedIds.length > 0)
-				sentences.push(t("approvals.review.skipped", { count: skippedIds.length }));
-			showToast({ tone: "success", message: sentences.join(" ") });
-			removeRequests(changedIds);
+		onSuccess(result) {
+			showBulkResult(result, {
+				describeChanged: (count) => t("approvals.review.done", { count }),
+				describeSkipped: (count) => t("approvals.review.skipped", { count }),
+			});
+			removeRequests(result.changedIds);
 			setSelectedPhotoIds([]);
 		},
 	});
 
 	function selectPhotos(photoIds: string[]): void {
-		if (photoIds.length > MAX_SELECTION_SIZE) {
-			showToast({ message: t("people.bulk.limit", { limit: MAX_SELECTION_SIZE }) });
-		}
-		setSelectedPhotoIds(photoIds.slice(0, MAX_SELECTION_SIZE));
+		setSelectedPhotoIds(limitSelection(photoIds, MAX_SELECTION_SIZE));
 	}
 
 	function togglePhoto(photoId: string): void {

@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import type { AuditEntry } from "@/api/generated";
+import type { AppRole, AuditEntry } from "@/api/generated";
 import { zAppRole, zScanReason } from "@/api/generated/zod.gen";
 
 type ScanOutcome = "valid" | "invalid" | "notCleared";
@@ -29,7 +29,7 @@ export function getScanReasonText(reason: string | undefined, t: TFunction): str
 	return t(`audit.scanReasons.${zScanReason.catch("unknown").parse(reason)}`);
 }
 
-export function getAppRole({ details }: AuditEntry): "holder" | "verifier" | "admin" | undefined {
+export function getAppRole({ details }: AuditEntry): AppRole | undefined {
 	return zAppRole.safeParse(details.appRole).data;
 }
 

@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
 import Building from "lucide-react-native/icons/building";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -26,14 +26,10 @@ export function AcceptInvitationScreen({
 	const { invitation } = route.params;
 	const { organisationName } = invitation;
 	const { t } = useTranslation();
-	const navigation = useNavigation();
 	const [photo, setPhoto] = useState<Uint8Array | null>(null);
 	const [isDeclining, setIsDeclining] = useState(false);
-	const { discardSheet, allowNavigation } = useDiscardGuard(photo !== null);
-	const { acceptance, refusal } = useInvitationAnswer(invitation.id, () => {
-		allowNavigation();
-		if (navigation.isFocused()) navigation.goBack();
-	});
+	const { discardSheet, leaveScreen } = useDiscardGuard(photo !== null);
+	const { acceptance, refusal } = useInvitationAnswer(invitation.id, leaveScreen);
 
 	return (
 		<ScrollScreen

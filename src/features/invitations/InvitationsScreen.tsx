@@ -10,6 +10,7 @@ import { createPagedOptions } from "@/api/createPagedOptions";
 import { listInvitationsInfiniteQueryKey } from "@/api/generated/@tanstack/react-query.gen";
 import { listInvitations } from "@/api/generated/sdk.gen";
 import type { Invitation } from "@/api/generated/types.gen";
+import { MAX_SEARCH_LENGTH } from "@/components/card/fieldSchemas";
 import {
 	Avatar,
 	Button,
@@ -23,8 +24,6 @@ import {
 } from "@/components/ui";
 import { InvitationBadge } from "./components/InvitationBadge";
 import { InvitationSheets } from "./components/InvitationSheets";
-
-const MAX_SEARCH_LENGTH = 200;
 
 export function InvitationsScreen(): ReactElement {
 	const { t } = useTranslation();

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useStore } from "@tanstack/react-form";
 import { useMutation } from "@tanstack/react-query";
 import Send from "lucide-react-native/icons/send";
@@ -11,6 +10,7 @@ import { createInvitationMutation } from "@/api/generated/@tanstack/react-query.
 import { zNewInvitation } from "@/api/generated/zod.gen";
 import { CARD_FIELD_NAMES, CardFieldGroup } from "@/components/card/CardFieldGroup";
 import { getCardFieldValues } from "@/components/card/cardFieldValues";
+import { FullNameField } from "@/components/card/FullNameField";
 import { fullNameSchema } from "@/components/card/fieldSchemas";
 import {
 	getValidationOptions,
@@ -31,7 +31,6 @@ const invitationSchema = zNewInvitation.extend({
 export function InvitePersonScreen(): ReactElement {
 	const { t } = useTranslation();
 	const client = useApiClient();
-	const navigation = useNavigation();
 	const form = useAppForm({
 		...getValidationOptions(invitationSchema),
 		defaultValues: { email: "", fullName: "", ...getCardFieldValues() },
@@ -39,15 +38,14 @@ export function InvitePersonScreen(): ReactElement {
 			creation.mutateAsync({ body: invitationSchema.parse(value) }),
 	});
 	const hasChanges = useStore(form.store, (state) => !state.isDefaultValue);
-	const { discardSheet, allowNavigation } = useDiscardGuard(hasChanges);
+	const { discardSheet, leaveScreen } = useDiscardGuard(hasChanges);
 	const creation = useMutation({
 		...createInvitationMutation({ client }),
 		meta: { handledCodes: ["validation_failed"] },
 		onError: (error) => setServerErrors(form, getFieldErrorMessages(error)),
 		onSuccess({ email }) {
 			showToast({ tone: "success", message: t("invitations.sent", { email }) });
-			allowNavigation();
-			if (navigation.isFocused()) navigation.goBack();
+			leaveScreen();
 		},
 	});
 
@@ -60,16 +58,7 @@ export function InvitePersonScreen(): ReactElement {
 				<Text variant="callout" color="textSecondary">
 					{t("invitations.invite.intro")}
 				</Text>
-				<form.AppField name="fullName">
-					{(field) => (
-						<field.TextField
-							label={t("common.fields.fullName")}
-							autoCapitalize="words"
-							autoComplete="off"
-							autoCorrect={false}
-						/>
-					)}
-				</form.AppField>
+				<form.AppField name="fullName">{() => <FullNameField />}</form.AppField>
 				<form.AppField name="email">
 					{(field) => (
 						<field.TextField

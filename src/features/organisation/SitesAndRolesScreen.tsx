@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import Archive from "lucide-react-native/icons/archive";
 import Briefcase from "lucide-react-native/icons/briefcase";
 import MapPin from "lucide-react-native/icons/map-pin";
@@ -9,8 +9,7 @@ import { useTranslation } from "react-i18next";
 import { useApiClient } from "@/api/ApiClientContext";
 import type { Role, Site } from "@/api/generated";
 import { listRolesOptions, listSitesOptions } from "@/api/generated/@tanstack/react-query.gen";
-import { createRole, createSite } from "@/api/generated/sdk.gen";
-import { NameSheet } from "@/components/catalogue/NameSheet";
+import { AddEntrySheet, type CatalogueType } from "@/components/catalogue/AddEntrySheet";
 import {
 	Button,
 	EmptyState,
@@ -23,7 +22,6 @@ import {
 	showToast,
 } from "@/components/ui";
 import { RenameSheet } from "./components/RenameSheet";
-import type { CatalogueType } from "./hooks/useCatalogueUpdate";
 
 const TYPES: CatalogueType[] = ["site", "role"];
 const ICON_BY_TYPE = { site: MapPin, role: Briefcase };
@@ -42,18 +40,6 @@ export function SitesAndRolesScreen(): ReactElement {
 	};
 	const entries: (Site | Role)[] = queries[type].data?.items ?? [];
 	const addLabel = t(`people.cardFields.add.${type}`);
-
-	const creation = useMutation({
-		async mutationFn(name: string): Promise<Role> {
-			const createEntry = type === "site" ? createSite : createRole;
-			return (await createEntry({ client, body: { name } })).data;
-		},
-		meta: { handledCodes: ["name_taken"] },
-		onSuccess({ name }) {
-			setIsAdding(false);
-			showToast({ tone: "success", message: t("organisation.catalogue.addedToast", { name }) });
-		},
-	});
 
 	function describeRequirements({ requirements }: Site): string {
 		if (requirements.length === 0) return t("organisation.requirements.none");
@@ -124,10 +110,12 @@ export function SitesAndRolesScreen(): ReactElement {
 					</EmptyState>
 				}
 			/>
-			<NameSheet
+			<AddEntrySheet
+				type={type}
 				isOpen={isAdding}
-				title={addLabel}
-				onSubmit={creation.mutateAsync}
+				onAdded={({ name }) =>
+					showToast({ tone: "success", message: t("organisation.catalogue.addedToast", { name }) })
+				}
 				onClose={() => setIsAdding(false)}
 			/>
 			<RenameSheet type="role" entry={openRole} onClose={() => setOpenRole(null)} />

@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
 import { useStore } from "@tanstack/react-form";
 import { useMutation } from "@tanstack/react-query";
 import Trash from "lucide-react-native/icons/trash";
@@ -53,7 +53,6 @@ function getInitialValues(accreditation?: Accreditation, initialName = ""): Accr
 export function AccreditationScreen({ route }: AccreditationScreenProps): ReactElement {
 	const { membershipId: id, fullName, accreditation, initialName } = route.params;
 	const { t } = useTranslation();
-	const navigation = useNavigation();
 	const client = useApiClient();
 	const storePerson = useStorePerson();
 	const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
@@ -67,14 +66,13 @@ export function AccreditationScreen({ route }: AccreditationScreenProps): ReactE
 	});
 	const name = useStore(form.store, (state) => state.values.name);
 	const hasChanges = useStore(form.store, (state) => !state.isDefaultValue);
-	const { discardSheet, allowNavigation } = useDiscardGuard(hasChanges);
+	const { discardSheet, leaveScreen } = useDiscardGuard(hasChanges);
 
 	function returnToEditor(person: Person, message: string): void {
 		setIsConfirmingRemoval(false);
 		storePerson(person);
 		showToast({ tone: "success", message });
-		allowNavigation();
-		navigation.goBack();
+		leaveScreen();
 	}
 
 	const save = useMutation({

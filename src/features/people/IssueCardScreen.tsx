@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
 import { useStore } from "@tanstack/react-form";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
@@ -29,7 +29,6 @@ export function IssueCardScreen({ route }: StaticScreenProps<{ person: Person }>
 	const { id, fullName, email, card, proposal } = route.params.person;
 	const source = card ?? proposal;
 	const { t } = useTranslation();
-	const navigation = useNavigation();
 	const client = useApiClient();
 	const storePerson = useStorePerson();
 	const isUploadingPhoto = useIsUploadingPhoto();
@@ -42,15 +41,14 @@ export function IssueCardScreen({ route }: StaticScreenProps<{ person: Person }>
 		},
 	});
 	const hasChanges = useStore(form.store, (state) => !state.isDefaultValue);
-	const { discardSheet, allowNavigation } = useDiscardGuard(hasChanges);
+	const { discardSheet, leaveScreen } = useDiscardGuard(hasChanges);
 
 	const issue = useMutation({
 		...issueCardMutation({ client }),
 		onSuccess(person) {
 			storePerson(person);
 			showToast({ tone: "success", message: t("people.issue.done", { name: fullName }) });
-			allowNavigation();
-			navigation.goBack();
+			leaveScreen();
 		},
 		onError: (error) => setServerErrors(form, getFieldErrorMessages(error)),
 	});

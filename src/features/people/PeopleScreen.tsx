@@ -11,7 +11,7 @@ import { PeopleFilters } from "./components/PeopleFilters";
 import { PersonRow } from "./components/PersonRow";
 import { usePeopleList } from "./hooks/usePeopleList";
 import { usePeopleSelection } from "./hooks/usePeopleSelection";
-import type { PeopleFilter } from "./peopleFilter";
+import { differsOnlyInSearch, type PeopleFilter } from "./peopleFilter";
 
 export function PeopleScreen(): ReactElement {
 	const { t } = useTranslation();
@@ -26,13 +26,22 @@ export function PeopleScreen(): ReactElement {
 		navigation.navigate("Person", { membershipId: summary.id, summary });
 	}
 
+	// A selection outlives a search, which is how it gathers people, but not another filter.
+	function changeFilter(nextFilter: PeopleFilter): void {
+		if (!differsOnlyInSearch(filter, nextFilter)) selection.cancel();
+		setFilter(nextFilter);
+	}
+
 	const isRenewalFilter = filter.state === "expiring" || filter.state === "expired";
 	const selectAllBanner = people.length > 0 && (selectedPeople || isRenewalFilter) && (
 		<Banner
 			tone="primary"
 			icon={ListChecks}
 			message={t(isRenewalFilter ? "people.bulk.renewalHint" : "people.bulk.selectAllHint")}
-			action={{ label: t("people.bulk.selectAll"), onPress: () => selection.selectAll(filter) }}
+			action={{
+				label: t(selection.isSelectingAll ? "common.loading" : "people.bulk.selectAll"),
+				onPress: () => selection.selectAll(filter),
+			}}
 		/>
 	);
 
@@ -43,7 +52,7 @@ export function PeopleScreen(): ReactElement {
 					title={t("navigation.People")}
 					actions={<PeopleActions filter={filter} onSelect={selection.start} />}
 				>
-					<PeopleFilters filter={filter} counts={counts} onChange={setFilter} />
+					<PeopleFilters filter={filter} counts={counts} onChange={changeFilter} />
 				</TitleHeader>
 			}
 		>
@@ -74,7 +83,7 @@ export function PeopleScreen(): ReactElement {
 							variant="secondary"
 							size="compact"
 							label={t("people.filters.clear")}
-							onPress={() => setFilter({})}
+							onPress={() => changeFilter({})}
 						/>
 					</EmptyState>
 				}

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import axios from "axios";
+import axios, { AxiosError } from "axios";
 import { getPerson } from "@/api/generated/sdk.gen";
 import { renderSignedInApp } from "@/test/renderApp";
 import { fillField, findListRow, openTab, pressButton } from "@/test/userActions";
@@ -41,6 +41,24 @@ describe("People", () => {
 			status: "suspended",
 			statusReason: "Site closed",
 		});
+	});
+
+	it("ends a selection when the state filter changes", async () => {
+		const { row } = await findPerson("holder");
+		await fireEvent(row, "longPress");
+		await screen.findByText("1 selected");
+
+		await fireEvent.press(screen.getByRole("radio", { name: "Suspended" }));
+
+		expect(screen.queryAllByText("1 selected")).toHaveLength(0);
+	});
+
+	it("names the accreditation that is expiring", async () => {
+		await findPerson("holder");
+
+		await fireEvent.press(screen.getByRole("radio", { name: "Accreditation expiring" }));
+
+		expect(await findListRow(/Expiring: First aid at work/)).toBeOnTheScreen();
 	});
 });
 
@@ -87,6 +105,18 @@ describe("Person editor", () => {
 
 		await screen.findByText("Changes to Amara Okafor saved.");
 		expect((await fetchPerson()).card.complianceNotes).toBe("Day shifts only");
+	});
+
+	it("withdraws a failed save's Retry at the next edit", async () => {
+		await openEditor("holder");
+		await fillField("Full name", "Amara Obi");
+		jest.spyOn(axios, "request").mockRejectedValue(new AxiosError("Network Error"));
+		await pressButton("Save");
+		await screen.findByText("Retry");
+
+		await fillField("Full name", "Amara Obi-Reid");
+
+		expect(screen.queryAllByText("Retry")).toHaveLength(0);
 	});
 
 	it("adds an accreditation under a suggested name", async () => {

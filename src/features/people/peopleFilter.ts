@@ -6,3 +6,11 @@ export type PeopleFilter = Omit<NonNullable<ListPeopleData["query"]>, "cursor" |
 export function isNarrowed({ search, siteId, employmentType }: PeopleFilter): boolean {
 	return Boolean(search || siteId || employmentType);
 }
+
+export function differsOnlyInSearch(first: PeopleFilter, second: PeopleFilter): boolean {
+	return (
+		first.state === second.state &&
+		first.siteId === second.siteId &&
+		first.employmentType === second.employmentType
+	);
+}

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useApiClient } from "@/api/ApiClientContext";
@@ -16,18 +15,16 @@ type CodeStep = { delivery: CodeDelivery; newPassword: string };
 export function PasswordScreen(): ReactElement {
 	const { t } = useTranslation();
 	const client = useApiClient();
-	const navigation = useNavigation();
 	const { session } = useStores();
 	const { hasPassword } = useAccount().account;
 	const [codeStep, setCodeStep] = useState<CodeStep | null>(null);
 	const [hasInput, setHasInput] = useState(false);
-	const { discardSheet, allowNavigation } = useDiscardGuard(hasInput);
+	const { discardSheet, leaveScreen } = useDiscardGuard(hasInput);
 
 	async function savePassword(body: PasswordChange): Promise<void> {
 		await setPassword({ client, body });
 		showToast({ message: t("settings.password.saved"), tone: "success" });
-		allowNavigation();
-		navigation.goBack();
+		leaveScreen();
 		// Updates hasPassword. The password is saved whether or not this succeeds.
 		session.reloadAccountSilently();
 	}

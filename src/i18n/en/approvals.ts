@@ -5,6 +5,7 @@ export const approvals = {
 	empty: {
 		title: "No pending requests",
 		message: "People appear here when they enter your invite code or accept an invitation.",
+		showInviteCode: "Show the invite code",
 	},
 	approve: {
 		action: "Approve",

@@ -5,6 +5,7 @@ export const card = {
 	empty: {
 		title: "No card issued yet",
 		message: "It appears here as soon as an administrator of {{organisation}} issues it.",
+		issueOwn: "Set up my card",
 	},
 	loadError: {
 		title: "Couldn’t load your card",

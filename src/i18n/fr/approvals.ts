@@ -8,6 +8,7 @@ export const approvals: typeof english = {
 		title: "Aucune demande en attente",
 		message:
 			"Les personnes apparaissent ici lorsqu’elles saisissent votre code ou acceptent une invitation.",
+		showInviteCode: "Voir le code d’invitation",
 	},
 	approve: {
 		action: "Approuver",

@@ -7,6 +7,7 @@ export const card: typeof english = {
 	empty: {
 		title: "Aucune carte émise pour l’instant",
 		message: "Elle apparaîtra ici dès qu’un administrateur de {{organisation}} l’aura émise.",
+		issueOwn: "Créer ma carte",
 	},
 	loadError: {
 		title: "Impossible de charger votre carte",

@@ -7,14 +7,10 @@ import { Button, StackHeader, useDiscardGuard } from "..";
 const Stack = createNativeStackNavigator();
 const ListScreen = () => null;
 
-function EditorScreen({ navigation, route }) {
-	const { discardSheet, allowNavigation } = useDiscardGuard(route.params.hasChanges);
-	function saveChanges() {
-		allowNavigation();
-		navigation.goBack();
-	}
+function EditorScreen({ route }) {
+	const { discardSheet, leaveScreen } = useDiscardGuard(route.params.hasChanges);
 	return (
-		<StackHeader actions={<Button label="Save" onPress={saveChanges} />}>
+		<StackHeader actions={<Button label="Save" onPress={leaveScreen} />}>
 			{discardSheet}
 		</StackHeader>
 	);

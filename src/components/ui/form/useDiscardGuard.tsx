@@ -5,8 +5,8 @@ import { DiscardSheet } from "../sheet/DiscardSheet";
 type DiscardGuard = {
 	/** Render it anywhere in the screen. */
 	discardSheet: ReactElement;
-	/** Lets the next navigation through without a question. Call it after a save, before leaving. */
-	allowNavigation(): void;
+	/** Goes back without a question, after a save. Does nothing if the user has already left. */
+	leaveScreen(): void;
 };
 
 /** Asks before the current screen is removed while `hasChanges`. */
@@ -22,8 +22,11 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
 	});
 
 	return {
-		allowNavigation() {
+		leaveScreen() {
+			// goBack from a removed screen would close the one that is now on top.
+			if (!navigation.isFocused()) return;
 			isNavigationAllowedRef.current = true;
+			navigation.goBack();
 		},
 		discardSheet: (
 			<DiscardSheet

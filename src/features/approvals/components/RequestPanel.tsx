@@ -5,15 +5,24 @@ import type { ApprovalRequest } from "@/api/generated/types.gen";
 import { PersonPhoto } from "@/components/photo/PersonPhoto";
 import { Button, Columns, Panel, Text } from "@/components/ui";
 import { useDateFormatter } from "@/i18n";
-import { useStores } from "@/stores/StoresContext";
 import { spacing } from "@/theme";
 
-type RequestPanelProps = { request: ApprovalRequest; onApprove(): void; onReject(): void };
+type RequestPanelProps = {
+	request: ApprovalRequest;
+	/** When the list was loaded, which decides what "Today" means. */
+	loadedAtMs: number;
+	onApprove(): void;
+	onReject(): void;
+};
 
-export function RequestPanel({ request, onApprove, onReject }: RequestPanelProps): ReactElement {
+export function RequestPanel({
+	request,
+	loadedAtMs,
+	onApprove,
+	onReject,
+}: RequestPanelProps): ReactElement {
 	const { t } = useTranslation();
 	const { formatRecent } = useDateFormatter();
-	const { serverClock } = useStores();
 	const { fullName: name, email, proposal } = request;
 
 	return (
@@ -26,7 +35,7 @@ export function RequestPanel({ request, onApprove, onReject }: RequestPanelProps
 							{name}
 						</Text>
 						<Text variant="caption" color="textMuted">
-							{formatRecent(request.requestedAt, serverClock.getTimeMs())}
+							{formatRecent(request.requestedAt, loadedAtMs)}
 						</Text>
 					</View>
 					<Text variant="caption" color="textMuted">

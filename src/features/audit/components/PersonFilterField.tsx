@@ -4,6 +4,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useApiClient } from "@/api/ApiClientContext";
 import { listPeopleOptions } from "@/api/generated/@tanstack/react-query.gen";
+import { MAX_SEARCH_LENGTH } from "@/components/card/fieldSchemas";
 import { PersonPhoto } from "@/components/photo/PersonPhoto";
 import {
 	ErrorState,
@@ -18,7 +19,6 @@ import {
 import type { NamedChoice } from "../auditFilter";
 
 const RESULT_LIMIT = 6;
-const MAX_SEARCH_LENGTH = 200;
 
 type PersonFilterFieldProps = {
 	person: NamedChoice | undefined;

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import IdCard from "lucide-react-native/icons/id-card";
 import { type ReactElement, useTransition } from "react";
@@ -11,7 +12,8 @@ import { CardSkeleton } from "./CardSkeleton";
 /** Says why there is no card to show, and what to do. */
 export function MissingCard({ view }: { view: MissingCardView }): ReactElement {
 	const { t } = useTranslation();
-	const { organisationName } = useMembership();
+	const navigation = useNavigation();
+	const { id: membershipId, organisationName, appRole } = useMembership();
 	const { reload } = useCardContext();
 	const [isRetrying, startRetry] = useTransition();
 	const retryLoad = (): void => startRetry(reload);
@@ -34,7 +36,15 @@ export function MissingCard({ view }: { view: MissingCardView }): ReactElement {
 					icon={IdCard}
 					title={t("card.empty.title")}
 					message={t("card.empty.message", { organisation: organisationName })}
-				/>
+				>
+					{appRole === "admin" && (
+						<Button
+							size="compact"
+							label={t("card.empty.issueOwn")}
+							onPress={() => navigation.navigate("Person", { membershipId })}
+						/>
+					)}
+				</EmptyState>
 			);
 		case "hidden":
 			return (

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useStore } from "@tanstack/react-form";
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useRef, useState } from "react";
@@ -26,7 +25,6 @@ import { activationSchema } from "../activationSchema";
 export function ActivationForm(): ReactElement {
 	const { t } = useTranslation();
 	const client = useApiClient();
-	const navigation = useNavigation();
 	const { session } = useStores();
 	const { membership: activeMembership } = useAccount();
 	const nameRef = useRef<TextInput>(null);
@@ -47,8 +45,7 @@ export function ActivationForm(): ReactElement {
 			if (id !== activeMembership?.id || state !== activeMembership.state) return;
 			const key = state === "approved" ? "alreadyApproved" : "alreadyPending";
 			showToast({ message: t(`membership.activate.${key}`, { organisationName }) });
-			allowNavigation();
-			navigation.goBack();
+			leaveScreen();
 		},
 		onError(error): void {
 			const messages = hasErrorCode(error, "invite_code_invalid")
@@ -64,7 +61,7 @@ export function ActivationForm(): ReactElement {
 		onSubmit: ({ value }) => mutateAsync(activationSchema.parse(value)),
 	});
 	const isEdited = useStore(form.store, (state) => !state.isDefaultValue);
-	const { discardSheet, allowNavigation } = useDiscardGuard(isEdited || photo !== null);
+	const { discardSheet, leaveScreen } = useDiscardGuard(isEdited || photo !== null);
 
 	return (
 		<form.AppForm>

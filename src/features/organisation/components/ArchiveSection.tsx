@@ -2,12 +2,9 @@ import Archive from "lucide-react-native/icons/archive";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { CatalogueType } from "@/components/catalogue/AddEntrySheet";
 import { Button, Section, showToast } from "@/components/ui";
-import {
-	type CatalogueEntry,
-	type CatalogueType,
-	useCatalogueUpdate,
-} from "../hooks/useCatalogueUpdate";
+import { type CatalogueEntry, useCatalogueUpdate } from "../hooks/useCatalogueUpdate";
 
 type ArchiveSectionProps = {
 	type: CatalogueType;

@@ -1,11 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { CatalogueType } from "@/components/catalogue/AddEntrySheet";
 import { NameSheet } from "@/components/catalogue/NameSheet";
-import {
-	type CatalogueEntry,
-	type CatalogueType,
-	useCatalogueUpdate,
-} from "../hooks/useCatalogueUpdate";
+import { type CatalogueEntry, useCatalogueUpdate } from "../hooks/useCatalogueUpdate";
 import { ArchiveSection } from "./ArchiveSection";
 
 type RenameSheetProps = {

@@ -3,8 +3,8 @@ import { useApiClient } from "@/api/ApiClientContext";
 import type { CatalogueChanges, Role } from "@/api/generated";
 import { listRolesQueryKey, listSitesQueryKey } from "@/api/generated/@tanstack/react-query.gen";
 import { updateRole, updateSite } from "@/api/generated/sdk.gen";
+import type { CatalogueType } from "@/components/catalogue/AddEntrySheet";
 
-export type CatalogueType = "site" | "role";
 /** What a site and a role have in common. */
 export type CatalogueEntry = Role;
 

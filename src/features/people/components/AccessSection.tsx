@@ -47,7 +47,7 @@ export function AccessSection({ person }: { person: Person }): ReactElement {
 		...removePersonMutation({ client }),
 		onSuccess() {
 			finishAction("remove");
-			navigation.goBack();
+			if (navigation.isFocused()) navigation.goBack();
 		},
 	});
 

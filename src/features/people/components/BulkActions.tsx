@@ -13,9 +13,10 @@ import {
 	suspendCardsMutation,
 } from "@/api/generated/@tanstack/react-query.gen";
 import type { BulkResult, PersonSummary } from "@/api/generated/types.gen";
+import { showBulkResult } from "@/components/bulk/showBulkResult";
 import { MAX_REASON_LENGTH } from "@/components/card/fieldSchemas";
 import { useExpiryRange } from "@/components/card/useExpiryRange";
-import { Button, ConfirmationSheet, DateField, SelectionBar, showToast } from "@/components/ui";
+import { Button, ConfirmationSheet, DateField, SelectionBar } from "@/components/ui";
 
 const MAX_NAME_COUNT = 3;
 
@@ -33,13 +34,10 @@ export function BulkActions({ people, onFinish }: BulkActionsProps): ReactElemen
 	);
 	const ids = people.map(({ id }) => id);
 
-	function reportResult(action: BulkAction, { changedIds, skippedIds }: BulkResult): void {
-		const sentences = [t(`people.bulk.${action}.done`, { count: changedIds.length })];
-		if (skippedIds.length > 0)
-			sentences.push(t("people.bulk.skipped", { count: skippedIds.length }));
-		showToast({
-			tone: changedIds.length > 0 ? "success" : undefined,
-			message: sentences.join(" "),
+	function reportResult(action: BulkAction, result: BulkResult): void {
+		showBulkResult(result, {
+			describeChanged: (count) => t(`people.bulk.${action}.done`, { count }),
+			describeSkipped: (count) => t("people.bulk.skipped", { count }),
 		});
 		onFinish();
 	}

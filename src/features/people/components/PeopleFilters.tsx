@@ -7,7 +7,8 @@ import { StyleSheet, View } from "react-native";
 import { useApiClient } from "@/api/ApiClientContext";
 import { listSitesOptions } from "@/api/generated/@tanstack/react-query.gen";
 import type { PeopleCounts } from "@/api/generated/types.gen";
-import { zEmploymentType } from "@/api/generated/zod.gen";
+import { MAX_SEARCH_LENGTH } from "@/components/card/fieldSchemas";
+import { useEmploymentTypeOptions } from "@/components/card/useEmploymentTypeOptions";
 import {
 	Button,
 	Chip,
@@ -21,8 +22,6 @@ import { spacing } from "@/theme";
 import { isNarrowed, type PeopleFilter } from "../peopleFilter";
 import { StateChips } from "./StateChips";
 
-const MAX_SEARCH_LENGTH = 200;
-
 type PeopleFiltersProps = {
 	filter: PeopleFilter;
 	counts: PeopleCounts | undefined;
@@ -32,6 +31,7 @@ type PeopleFiltersProps = {
 export function PeopleFilters({ filter, counts, onChange }: PeopleFiltersProps): ReactElement {
 	const { t } = useTranslation();
 	const client = useApiClient();
+	const employmentTypes = useEmploymentTypeOptions();
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
 	const sites = useQuery(listSitesOptions({ client })).data?.items ?? [];
 	const updateFilter = (changes: PeopleFilter): void => onChange({ ...filter, ...changes });
@@ -95,13 +95,7 @@ export function PeopleFilters({ filter, counts, onChange }: PeopleFiltersProps):
 				/>
 				<SegmentedControl
 					label={t("common.fields.employmentType")}
-					options={[
-						{ value: "all", label: t("common.all") },
-						...zEmploymentType.options.map((value) => ({
-							value,
-							label: t(`common.employmentType.${value}`),
-						})),
-					]}
+					options={[{ value: "all", label: t("common.all") }, ...employmentTypes]}
 					value={filter.employmentType ?? "all"}
 					onChange={(value) =>
 						updateFilter({ employmentType: value === "all" ? undefined : value })

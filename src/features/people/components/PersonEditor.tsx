@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Person, PersonSummary } from "@/api/generated/types.gen";
 import { CARD_FIELD_NAMES, CardFieldGroup } from "@/components/card/CardFieldGroup";
+import { FullNameField } from "@/components/card/FullNameField";
 import { formatCardNumber } from "@/components/card/formatCardNumber";
 import { StatusBadge } from "@/components/card/StatusBadge";
 import { PhotoField } from "@/components/photo/PhotoField";
@@ -81,15 +82,7 @@ export function PersonEditor({
 					)}
 				</form.AppField>
 				{person?.card && <CardNotice card={person.card} />}
-				<form.AppField name="fullName">
-					{(field) => (
-						<field.TextField
-							label={t("common.fields.fullName")}
-							autoCapitalize="words"
-							autoCorrect={false}
-						/>
-					)}
-				</form.AppField>
+				<form.AppField name="fullName">{() => <FullNameField />}</form.AppField>
 				{isCardEditable && <CardFieldGroup form={form} fields={CARD_FIELD_NAMES} source={card} />}
 				{!person && placeholder}
 				{person && !isCardEditable && <IssueCardPanel person={person} />}

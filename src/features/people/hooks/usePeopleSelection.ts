@@ -1,11 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useApiClient } from "@/api/ApiClientContext";
 import type { ApiClient } from "@/api/client";
 import { listPeople } from "@/api/generated/sdk.gen";
 import type { PersonSummary } from "@/api/generated/types.gen";
-import { showToast } from "@/components/ui";
+import { limitSelection } from "@/components/bulk/limitSelection";
 import type { PeopleFilter } from "../peopleFilter";
 
 /** The server's limits for one bulk action and for one page. */
@@ -15,10 +14,11 @@ const MAX_PAGE_SIZE = 200;
 type PeopleSelection = {
 	/** Null outside selection mode. */
 	selectedPeople: PersonSummary[] | null;
+	isSelectingAll: boolean;
 	start(): void;
 	cancel(): void;
 	togglePerson(person: PersonSummary): void;
-	/** Selects everyone who matches `filter`, including the pages that are not loaded. */
+	/** Adds everyone who matches `filter`, including the pages that are not loaded. */
 	selectAll(filter: PeopleFilter): void;
 };
 
@@ -41,28 +41,35 @@ async function fetchMatchingPeople(
 }
 
 export function usePeopleSelection(): PeopleSelection {
-	const { t } = useTranslation();
 	const client = useApiClient();
 	const [selectedPeople, setSelectedPeople] = useState<PersonSummary[] | null>(null);
 
 	function selectPeople(people: PersonSummary[]): void {
-		if (people.length > MAX_SELECTION_SIZE) {
-			showToast({ message: t("people.bulk.limit", { limit: MAX_SELECTION_SIZE }) });
-		}
-		setSelectedPeople(people.slice(0, MAX_SELECTION_SIZE));
+		setSelectedPeople(limitSelection(people, MAX_SELECTION_SIZE));
 	}
 
-	const { mutate: selectAll } = useMutation({
+	const matches = useMutation({
 		mutationFn: (filter: PeopleFilter) => fetchMatchingPeople(client, filter),
 		meta: { isReadOnly: true },
-		onSuccess: selectPeople,
 	});
+
+	function addPeople(people: PersonSummary[]): void {
+		const peopleById = new Map(
+			[...(selectedPeople ?? []), ...people].map((person) => [person.id, person]),
+		);
+		selectPeople([...peopleById.values()]);
+	}
 
 	return {
 		selectedPeople,
-		selectAll,
+		isSelectingAll: matches.isPending,
+		selectAll: (filter) => matches.mutate(filter, { onSuccess: addPeople }),
 		start: () => setSelectedPeople(selectedPeople ?? []),
-		cancel: () => setSelectedPeople(null),
+		cancel() {
+			// Drops the result of a selectAll that is still loading.
+			matches.reset();
+			setSelectedPeople(null);
+		},
 		togglePerson(person) {
 			const current = selectedPeople ?? [];
 			const others = current.filter(({ id }) => id !== person.id);

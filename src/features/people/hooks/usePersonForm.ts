@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useStore } from "@tanstack/react-form";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useState } from "react";
@@ -40,7 +39,6 @@ const typedFieldsSchema = z.object({
  */
 export function usePersonForm(profile: Person | PersonSummary, person: Person | undefined) {
 	const { t } = useTranslation();
-	const navigation = useNavigation();
 	const client = useApiClient();
 	const queryClient = useQueryClient();
 	const storePerson = useStorePerson();
@@ -66,7 +64,7 @@ export function usePersonForm(profile: Person | PersonSummary, person: Person | 
 		form.store,
 		({ values }) => listChangedFields(base.values, values).length > 0,
 	);
-	const { discardSheet, allowNavigation } = useDiscardGuard(hasChanges);
+	const { discardSheet, leaveScreen } = useDiscardGuard(hasChanges);
 
 	const save = useMutation({
 		...updatePersonMutation({ client }),
@@ -81,8 +79,7 @@ export function usePersonForm(profile: Person | PersonSummary, person: Person | 
 				tone: "success",
 				message: t("people.editor.saved", { name: savedPerson.fullName }),
 			});
-			allowNavigation();
-			navigation.goBack();
+			leaveScreen();
 		},
 		async onError(error) {
 			setServerErrors(form, getFieldErrorMessages(error));
@@ -99,7 +96,12 @@ export function usePersonForm(profile: Person | PersonSummary, person: Person | 
 		for (const field of changedFields) {
 			if (!(field in edits)) form.setFieldValue(field, latestValues[field]);
 		}
-		if (base.person && hasChanges && changedFields.length > 0) setConflictFields(changedFields);
+		// The fields of a card that has just been issued were not part of the edit.
+		const isCardIssued =
+			base.person && !hasEditableCard(base.person) && hasEditableCard(latestPerson);
+		if (base.person && hasChanges && !isCardIssued && changedFields.length > 0) {
+			setConflictFields(changedFields);
+		}
 		setBase({ values: latestValues, person: latestPerson });
 	});
 	useEffect(() => {
