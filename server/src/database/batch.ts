@@ -1,12 +1,12 @@
 import DataLoader from "dataloader";
 import { type Database, queryRows } from "./query.ts";
 
-/** Bounds how long one statement runs, and how many requests its failure affects. */
-const MAX_BATCH_SIZE = 64;
+/** PostgreSQL runs a statement on one core, so a burst finishes sooner as several batches. */
+const MAX_BATCH_SIZE = 8;
 
 /**
  * Returns a function that queries at most one row for an input. The calls made in one turn of the
- * event loop share one statement, and so one round trip and one commit; a lone call waits for none.
+ * event loop share statements, and so round trips and commits; a lone call waits for no other.
  *
  * `text` receives the inputs as a JSON array in $1, each with its `index`, and selects that `index`.
  */
