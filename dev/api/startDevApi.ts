@@ -13,6 +13,7 @@ import { createDatabaseIfAbsent } from "../../server/test/databases.ts";
 import { HARBOUR_LINE_DOMAIN, NORTHGATE_DOMAIN } from "../logins";
 import { harbourLine } from "../seed/harbourLine";
 import { northgate } from "../seed/northgate";
+import { seedOpenRequests } from "../seed/seedOpenRequests";
 import { seedOrganisation } from "../seed/seedOrganisation";
 import { createDevRoutes } from "./devRoutes";
 
@@ -35,7 +36,8 @@ interface DevApiOptions {
 async function seedIfEmpty(transaction: Transaction): Promise<void> {
 	const { rowCount } = await transaction.query("select from organisations limit 1");
 	if (rowCount) return;
-	await seedOrganisation(transaction, harbourLine, HARBOUR_LINE_DOMAIN);
+	const organisation = await seedOrganisation(transaction, harbourLine, HARBOUR_LINE_DOMAIN);
+	await seedOpenRequests(transaction, organisation);
 	await seedOrganisation(transaction, northgate, NORTHGATE_DOMAIN);
 }
 
