@@ -15,11 +15,22 @@ const APPEARANCES: Record<ExpiryState, { tone: Tone; icon: IconComponent }> = {
 
 type AccreditationBadgeProps = {
 	state: ExpiryState;
-	/** Replaces the state's name, such as "12 days left". */
-	label?: string;
+	/** Replaces "Expiring" with the time left, such as "12 days left". */
+	daysLeft?: number | null;
 };
 
-export function AccreditationBadge({ state, label }: AccreditationBadgeProps): ReactElement {
+export function AccreditationBadge({
+	state,
+	daysLeft = null,
+}: AccreditationBadgeProps): ReactElement {
 	const { t } = useTranslation();
-	return <Badge label={label ?? t(`common.accreditationState.${state}`)} {...APPEARANCES[state]} />;
+
+	function getLabel(): string {
+		if (state !== "expiring" || daysLeft === null) return t(`common.accreditationState.${state}`);
+		return daysLeft === 0
+			? t("common.expiry.lastDay")
+			: t("common.expiry.daysLeft", { count: daysLeft });
+	}
+
+	return <Badge label={getLabel()} {...APPEARANCES[state]} />;
 }

@@ -10,12 +10,12 @@ import { limitSelection } from "@/components/bulk/limitSelection";
 import { showBulkResult } from "@/components/bulk/showBulkResult";
 import {
 	Banner,
+	BulkActionBar,
 	Button,
 	Columns,
 	EmptyState,
 	PagedList,
 	Screen,
-	SelectionBar,
 	StackHeader,
 } from "@/components/ui";
 import { PhotoTile } from "./components/PhotoTile";
@@ -97,7 +97,7 @@ export function ReviewRequestsScreen(): ReactElement {
 				layout="spaced"
 				query={{ ...query, isPending: query.isPending || isSearching }}
 				items={splitIntoRows(candidates)}
-				hasSelectionBar
+				hasBulkActionBar
 				header={selectAllBanner}
 				getKey={(row) => row.map(({ photoId }) => photoId).join()}
 				renderItem={(row) => (
@@ -129,14 +129,14 @@ export function ReviewRequestsScreen(): ReactElement {
 				}
 			/>
 			{selection.length > 0 && (
-				<SelectionBar selectedCount={selection.length} onCancel={() => setSelectedPhotoIds([])}>
+				<BulkActionBar selectedCount={selection.length} onCancel={() => setSelectedPhotoIds([])}>
 					<Button
 						size="compact"
 						label={t("approvals.review.approve", { count: selection.length })}
 						isLoading={approval.isPending}
 						onPress={approveSelection}
 					/>
-				</SelectionBar>
+				</BulkActionBar>
 			)}
 		</Screen>
 	);

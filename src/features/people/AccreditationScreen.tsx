@@ -132,7 +132,7 @@ export function AccreditationScreen({ route }: AccreditationScreenProps): ReactE
 					{(field) => (
 						<field.DateField
 							label={t("common.fields.expires")}
-							placeholder={t("people.accreditations.noExpiry")}
+							placeholder={t("common.expiry.noExpiry")}
 							isClearable
 						/>
 					)}

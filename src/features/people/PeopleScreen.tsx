@@ -62,7 +62,7 @@ export function PeopleScreen(): ReactElement {
 				query={query}
 				items={people}
 				header={selectAllBanner}
-				hasSelectionBar={selectedPeople !== null}
+				hasBulkActionBar={selectedPeople !== null}
 				getKey={(person) => person.id}
 				renderItem={(person) => (
 					<PersonRow

@@ -30,7 +30,6 @@ export const approvals = {
 		openHint: "Approve the requests that have every card detail",
 		title: "Review photos",
 		hint: "Select the clear photos. These people join as holders.",
-		until: "Until {{date}}",
 		approve_one: "Approve {{count}} request",
 		approve_other: "Approve {{count}} requests",
 		done_one: "{{count}} request approved.",

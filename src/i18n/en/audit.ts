@@ -147,7 +147,6 @@ export const audit = {
 		flaggedHint: "Offline scans that the server would have refused",
 		apply: "Show entries",
 		reset: "Reset",
-		remove: "Remove filter: {{label}}",
 	},
 	detail: {
 		actor: "By",

@@ -70,7 +70,6 @@ export const card = {
 		requirementMissing: "Missing",
 		missingHelp: "Show an administrator your current certificate so they can record it.",
 		number: "Number",
-		noExpiry: "No expiry",
 		complianceNotes: "Compliance notes",
 	},
 };

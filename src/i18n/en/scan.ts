@@ -59,12 +59,6 @@ export const scan = {
 	accreditations: {
 		none: "None recorded",
 		showAll: "Show all {{total}}",
-		until: "Until {{date}}",
-		ended: "Ended {{date}}",
-		noExpiry: "No expiry",
-		lastDay: "Last day",
-		daysLeft_one: "{{count}} day left",
-		daysLeft_other: "{{count}} days left",
 	},
 	missing: {
 		title: "Required for {{site}}",

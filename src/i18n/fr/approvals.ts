@@ -33,7 +33,6 @@ export const approvals: typeof english = {
 		openHint: "Approuvez les demandes dont la carte est complète",
 		title: "Vérifier les photos",
 		hint: "Choisissez les photos nettes. Ces personnes deviendront titulaires.",
-		until: "Jusqu’au {{date}}",
 		approve_one: "Approuver {{count}} demande",
 		approve_other: "Approuver {{count}} demandes",
 		done_one: "{{count}} demande approuvée.",

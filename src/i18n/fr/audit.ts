@@ -150,7 +150,6 @@ export const audit: typeof english = {
 		flaggedHint: "Contrôles hors ligne que le serveur aurait refusés",
 		apply: "Afficher",
 		reset: "Réinitialiser",
-		remove: "Retirer le filtre : {{label}}",
 	},
 	detail: {
 		actor: "Par",

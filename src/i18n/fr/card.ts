@@ -73,7 +73,6 @@ export const card: typeof english = {
 		requirementMissing: "Manquante",
 		missingHelp: "Présentez votre certificat à jour à un administrateur pour qu’il l’enregistre.",
 		number: "Numéro",
-		noExpiry: "Sans expiration",
 		complianceNotes: "Notes de conformité",
 	},
 };

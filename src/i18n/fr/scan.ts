@@ -61,12 +61,6 @@ export const scan: typeof english = {
 	accreditations: {
 		none: "Aucune enregistrée",
 		showAll: "Voir les {{total}}",
-		until: "Jusqu’au {{date}}",
-		ended: "Expirée le {{date}}",
-		noExpiry: "Sans expiration",
-		lastDay: "Dernier jour",
-		daysLeft_one: "Encore {{count}} jour",
-		daysLeft_other: "Encore {{count}} jours",
 	},
 	missing: {
 		title: "Exigé pour {{site}}",

@@ -8,9 +8,9 @@ import { ErrorState } from "../feedback/EmptyState";
 import { useBottomInset } from "../layout/Screen";
 import { Section } from "../layout/Section";
 import { useRefreshState } from "../layout/useRefreshState";
+import { useBulkActionBarClearance } from "./BulkActionBar";
 import { ListCell } from "./ListGroup";
 import { ListSkeleton } from "./ListSkeleton";
-import { useSelectionBarClearance } from "./SelectionBar";
 
 /** Satisfied by the result of `useQuery` and of `useInfiniteQuery`. */
 type ListQuery = {
@@ -36,8 +36,8 @@ type PagedListProps<Item> = {
 	layout?: "grouped" | "spaced";
 	/** Scrolls with the list, above it, in every state. */
 	header?: ReactNode;
-	/** Lets the last item scroll clear of a `SelectionBar`. */
-	hasSelectionBar?: boolean;
+	/** Lets the last item scroll clear of a `BulkActionBar`. */
+	hasBulkActionBar?: boolean;
 };
 
 const ESTIMATED_ROW_HEIGHT = 64;
@@ -52,12 +52,12 @@ export function PagedList<Item>({
 	getSectionTitle,
 	layout = "grouped",
 	header,
-	hasSelectionBar = false,
+	hasBulkActionBar = false,
 }: PagedListProps<Item>): ReactElement {
 	const { colors } = useTheme();
 	const { isRefreshing, startRefresh } = useRefreshState(query.refetch);
-	const selectionBarClearance = useSelectionBarClearance();
-	const paddingBottom = useBottomInset() + (hasSelectionBar ? selectionBarClearance : spacing.lg);
+	const selectionBarClearance = useBulkActionBarClearance();
+	const paddingBottom = useBottomInset() + (hasBulkActionBar ? selectionBarClearance : spacing.lg);
 	const headerElement = header ? <View style={styles.header}>{header}</View> : null;
 	const scrollProps = {
 		style: styles.list,

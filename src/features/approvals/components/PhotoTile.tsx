@@ -21,7 +21,7 @@ export function PhotoTile({ request, isSelected, onPress }: PhotoTileProps): Rea
 	const details = [
 		proposal?.role?.name,
 		proposal?.site?.name,
-		proposal?.expiresOn && t("approvals.review.until", { date: formatDate(proposal.expiresOn) }),
+		proposal?.expiresOn && t("common.expiry.until", { date: formatDate(proposal.expiresOn) }),
 	];
 
 	return (

@@ -1,8 +1,7 @@
-import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Chip } from "@/components/ui";
+import { RemovableFilters } from "@/components/filters/RemovableFilters";
 import { useDateFormatter } from "@/i18n";
 import { spacing } from "@/theme";
 import type { AuditFilter } from "../auditFilter";
@@ -25,17 +24,10 @@ export function ActiveFilters({ filter, onChange }: ActiveFiltersProps): ReactEl
 
 	return (
 		<View style={styles.chips}>
-			{Object.entries(labelsByField).map(([field, label]) =>
-				label ? (
-					<Chip
-						key={field}
-						label={label}
-						icon={X}
-						aria-label={t("audit.filter.remove", { label })}
-						onPress={() => onChange({ ...filter, [field]: undefined })}
-					/>
-				) : null,
-			)}
+			<RemovableFilters
+				labelsByField={labelsByField}
+				onRemove={(field) => onChange({ ...filter, [field]: undefined })}
+			/>
 		</View>
 	);
 }

@@ -29,7 +29,7 @@ export function AccreditationItem({
 			<Columns>
 				<LabelledValue
 					label={t("common.fields.expires")}
-					value={expiresOn ? formatDate(expiresOn) : t("card.details.noExpiry")}
+					value={expiresOn ? formatDate(expiresOn) : t("common.expiry.noExpiry")}
 				/>
 				{number ? (
 					<LabelledValue label={t("card.details.number")} value={number} isMonospace />

@@ -2,7 +2,7 @@ import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import FileUp from "lucide-react-native/icons/file-up";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { ImportColumn } from "@/api/generated/types.gen";
+import { zImportColumn } from "@/api/generated/zod.gen";
 import {
 	Button,
 	IconTile,
@@ -15,16 +15,6 @@ import {
 	Text,
 } from "@/components/ui";
 import { TemplateButton } from "./TemplateButton";
-
-const COLUMNS: ImportColumn[] = [
-	"email",
-	"full_name",
-	"employment_type",
-	"role",
-	"site",
-	"expires_on",
-	"card_number",
-];
 
 export function ImportIntroduction({ onPickFile }: { onPickFile(): void }): ReactElement {
 	const { t } = useTranslation();
@@ -46,7 +36,7 @@ export function ImportIntroduction({ onPickFile }: { onPickFile(): void }): Reac
 			</Panel>
 			<Section title={t("imports.intro.columns")} footnote={t("imports.intro.limits")}>
 				<ListGroup>
-					{COLUMNS.map((column) => (
+					{zImportColumn.options.map((column) => (
 						<ListRow
 							key={column}
 							title={t(`imports.columns.${column}`)}

@@ -38,7 +38,7 @@ export function InviteCodeSection({ organisation }: { organisation: Organisation
 		},
 	});
 
-	function shareCode(): void {
+	function shareInviteCode(): void {
 		sharing
 			.shareText(t("organisation.inviteCode.shareText", { name, code: inviteCode }))
 			.catch(() =>
@@ -61,7 +61,7 @@ export function InviteCodeSection({ organisation }: { organisation: Organisation
 						size="compact"
 						icon={Share}
 						label={t("common.share")}
-						onPress={shareCode}
+						onPress={shareInviteCode}
 					/>
 					<Button
 						variant="secondary"

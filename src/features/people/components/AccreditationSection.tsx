@@ -3,17 +3,16 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Accreditation, Card, Person } from "@/api/generated/types.gen";
 import { AccreditationBadge } from "@/components/card/AccreditationBadge";
+import { useExpiryText } from "@/components/card/useExpiryText";
 import { getNameKey } from "@/components/catalogue/suggestions";
 import { Badge, ListGroup, ListRow, Section } from "@/components/ui";
-import { useDateFormatter } from "@/i18n";
-import { DaysLeftBadge } from "./DaysLeftBadge";
 
 type AccreditationSectionProps = { person: Person; card: Card };
 
 /** The card's accreditations, after those that its site requires and it lacks. */
 export function AccreditationSection({ person, card }: AccreditationSectionProps): ReactElement {
 	const { t } = useTranslation();
-	const { formatDate } = useDateFormatter();
+	const describeExpiry = useExpiryText();
 	const navigation = useNavigation();
 	const isEditable = card.status !== "revoked";
 	const heldKeys = card.accreditations.map(({ name }) => getNameKey(name));
@@ -28,12 +27,6 @@ export function AccreditationSection({ person, card }: AccreditationSectionProps
 			fullName: person.fullName,
 			...params,
 		});
-	}
-
-	function describeExpiry({ expiresOn, state }: Accreditation): string {
-		if (expiresOn === null) return t("people.accreditations.noExpiry");
-		const date = formatDate(expiresOn);
-		return t(`people.accreditations.${state === "expired" ? "ended" : "until"}`, { date });
 	}
 
 	const addAction = {
@@ -60,7 +53,11 @@ export function AccreditationSection({ person, card }: AccreditationSectionProps
 						key={accreditation.id}
 						title={accreditation.name}
 						subtitle={describeExpiry(accreditation)}
-						trailing={<ExpiryBadge accreditation={accreditation} />}
+						trailing={
+							accreditation.state !== "valid" && (
+								<AccreditationBadge state={accreditation.state} daysLeft={accreditation.daysLeft} />
+							)
+						}
 						hasChevron={isEditable}
 						onPress={isEditable ? () => openForm({ accreditation }) : undefined}
 					/>
@@ -70,15 +67,5 @@ export function AccreditationSection({ person, card }: AccreditationSectionProps
 				)}
 			</ListGroup>
 		</Section>
-	);
-}
-
-function ExpiryBadge({ accreditation }: { accreditation: Accreditation }): ReactElement | null {
-	const { state, daysLeft } = accreditation;
-	if (state === "valid" || daysLeft === null) return null;
-	return state === "expired" ? (
-		<AccreditationBadge state={state} />
-	) : (
-		<DaysLeftBadge daysLeft={daysLeft} />
 	);
 }

@@ -16,7 +16,7 @@ import type { BulkResult, PersonSummary } from "@/api/generated/types.gen";
 import { showBulkResult } from "@/components/bulk/showBulkResult";
 import { MAX_REASON_LENGTH } from "@/components/card/fieldSchemas";
 import { useExpiryRange } from "@/components/card/useExpiryRange";
-import { Button, ConfirmationSheet, DateField, SelectionBar } from "@/components/ui";
+import { BulkActionBar, Button, ConfirmationSheet, DateField } from "@/components/ui";
 
 const MAX_NAME_COUNT = 3;
 
@@ -75,10 +75,10 @@ export function BulkActions({ people, onFinish }: BulkActionsProps): ReactElemen
 
 	return (
 		<>
-			<SelectionBar selectedCount={people.length} onCancel={onFinish}>
+			<BulkActionBar selectedCount={people.length} onCancel={onFinish}>
 				<Button {...getButtonProps("suspend")} size="compact" variant="secondary" icon={Pause} />
 				<Button {...getButtonProps("renew")} size="compact" icon={CalendarPlus} />
-			</SelectionBar>
+			</BulkActionBar>
 			<ConfirmationSheet
 				{...getSheetProps("suspend")}
 				isDestructive

@@ -1,6 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
-import X from "lucide-react-native/icons/x";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -9,9 +8,9 @@ import { listSitesOptions } from "@/api/generated/@tanstack/react-query.gen";
 import type { PeopleCounts } from "@/api/generated/types.gen";
 import { MAX_SEARCH_LENGTH } from "@/components/card/fieldSchemas";
 import { useEmploymentTypeOptions } from "@/components/card/useEmploymentTypeOptions";
+import { RemovableFilters } from "@/components/filters/RemovableFilters";
 import {
 	Button,
-	Chip,
 	IconButton,
 	SearchField,
 	SegmentedControl,
@@ -36,13 +35,10 @@ export function PeopleFilters({ filter, counts, onChange }: PeopleFiltersProps):
 	const sites = useQuery(listSitesOptions({ client })).data?.items ?? [];
 	const updateFilter = (changes: PeopleFilter): void => onChange({ ...filter, ...changes });
 
-	const activeFilters = [
-		{ field: "siteId", label: sites.find(({ id }) => id === filter.siteId)?.name },
-		{
-			field: "employmentType",
-			label: filter.employmentType && t(`common.employmentType.${filter.employmentType}`),
-		},
-	].flatMap(({ field, label }) => (label ? [{ field, label }] : []));
+	const labelsByField = {
+		siteId: sites.find(({ id }) => id === filter.siteId)?.name,
+		employmentType: employmentTypes.find(({ value }) => value === filter.employmentType)?.label,
+	};
 
 	return (
 		<>
@@ -67,17 +63,12 @@ export function PeopleFilters({ filter, counts, onChange }: PeopleFiltersProps):
 				counts={isNarrowed(filter) ? undefined : counts}
 				onChange={(state) => updateFilter({ state })}
 			/>
-			{activeFilters.length > 0 && (
+			{(filter.siteId || filter.employmentType) && (
 				<View style={[styles.row, styles.activeFilters]}>
-					{activeFilters.map(({ field, label }) => (
-						<Chip
-							key={field}
-							icon={X}
-							label={label}
-							aria-label={t("people.filters.remove", { label })}
-							onPress={() => updateFilter({ [field]: undefined })}
-						/>
-					))}
+					<RemovableFilters
+						labelsByField={labelsByField}
+						onRemove={(field) => updateFilter({ [field]: undefined })}
+					/>
 				</View>
 			)}
 			<Sheet

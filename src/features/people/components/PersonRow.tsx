@@ -1,10 +1,10 @@
+import Clock from "lucide-react-native/icons/clock";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { CardSummary, PersonState, PersonSummary } from "@/api/generated/types.gen";
 import { STATUS_APPEARANCES } from "@/components/card/StatusBadge";
 import { PersonPhoto } from "@/components/photo/PersonPhoto";
 import { Badge, ListRow } from "@/components/ui";
-import { DaysLeftBadge } from "./DaysLeftBadge";
 
 type PersonRowProps = {
 	person: PersonSummary;
@@ -47,8 +47,11 @@ function CardBadge({ card }: { card: CardSummary | null }): ReactElement {
 	const { t } = useTranslation();
 	if (!card) return <Badge label={t("people.states.no_card")} />;
 	const { displayStatus, expiryState, daysLeft } = card;
-	if (displayStatus === "active" && expiryState === "expiring")
-		return <DaysLeftBadge daysLeft={daysLeft} isCompact />;
+	if (displayStatus === "active" && expiryState === "expiring") {
+		const label =
+			daysLeft === 0 ? t("common.expiry.lastDay") : t("people.days", { count: daysLeft });
+		return <Badge tone="warning" icon={Clock} label={label} />;
+	}
 	return (
 		<Badge
 			label={t(`common.status.${displayStatus}`)}

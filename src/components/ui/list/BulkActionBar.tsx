@@ -16,11 +16,11 @@ const CLEARANCE = 140;
 const LARGE_TEXT_CLEARANCE = 216;
 
 /** The bottom padding that lets a list scroll clear of the bar, whose buttons stack under large text. */
-export function useSelectionBarClearance(): number {
+export function useBulkActionBarClearance(): number {
 	return useIsLargeText() ? LARGE_TEXT_CLEARANCE : CLEARANCE;
 }
 
-type SelectionBarProps = {
+type BulkActionBarProps = {
 	selectedCount: number;
 	/** Called by the close button and by Android's back button. */
 	onCancel(): void;
@@ -29,11 +29,11 @@ type SelectionBarProps = {
 };
 
 /** Floats over the bottom of a `Screen`. Mount it while a selection is in progress. */
-export function SelectionBar({
+export function BulkActionBar({
 	selectedCount,
 	onCancel,
 	children,
-}: SelectionBarProps): ReactElement {
+}: BulkActionBarProps): ReactElement {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const bottom = useBottomInset() + spacing.md;
