@@ -12,12 +12,12 @@ import { createSeededOrganisation, createSignedInClient } from "../dev/testing/t
 import {
 	createNewEmail,
 	enterMailedCode,
-	getField,
 	requestAccess,
 	signInWithMailedCode,
 	submitPassword,
 } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
+import { getField } from "./support/forms";
 import { openTab, pressButton, readQrCode } from "./support/phone";
 
 const PENDING_TITLE = "Awaiting administrator approval";

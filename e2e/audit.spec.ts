@@ -2,6 +2,7 @@ import { changeCardStatus } from "@/api/generated/sdk.gen";
 import { createSignedInClient } from "../dev/testing/testApi";
 import { executeSql } from "./support/database";
 import { expect, test } from "./support/fixtures";
+import { chooseDate, chooseOption } from "./support/forms";
 import { openTab, pressButton } from "./support/phone";
 
 test("the log shows a new entry on returning to its tab", async ({ organisation, openPhone }) => {
@@ -30,11 +31,8 @@ test("the log filters by person, site and date", async ({ organisation, openPhon
 	await pressButton(page, "Person, Anyone");
 	await page.getByRole("searchbox").fill("wojcik");
 	await pressButton(page, /^Bartosz Wójcik/);
-	await pressButton(page, "Scanned at, Any site");
-	await page.getByRole("radio", { name: "East Yard" }).click();
-	await pressButton(page, "From, Any date");
-	await page.getByTestId("date-picker-input").fill("2020-01-01");
-	await pressButton(page, "Done");
+	await chooseOption(page, "Scanned at", "East Yard");
+	await chooseDate(page, "From", "2020-01-01");
 
 	await pressButton(page, "Show entries");
 

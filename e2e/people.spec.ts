@@ -1,19 +1,13 @@
-import { addYears, lightFormat } from "date-fns";
+import { readFile } from "node:fs/promises";
 import { getPerson, updatePerson } from "@/api/generated/sdk.gen";
 import { createSeededOrganisation, createSignedInClient } from "../dev/testing/testApi";
 import { createNewEmail, requestAccess, signInWithMailedCode } from "./support/accounts";
 import { executeSql } from "./support/database";
 import { expect, test } from "./support/fixtures";
-import {
-	addPhoto,
-	chooseDate,
-	chooseOption,
-	completeProposals,
-	openPerson,
-} from "./support/people";
+import { chooseDate, chooseOption } from "./support/forms";
+import { addPhoto, completeProposals, insertExpiringHolders, openPerson } from "./support/people";
 import { openTab, pressButton, readQrCode } from "./support/phone";
-
-const NEXT_YEAR = lightFormat(addYears(new Date(), 1), "yyyy-MM-dd");
+import { NEXT_YEAR } from "./support/time";
 
 test("acceptance check 1: an activated user is pending and appears in Approvals", async ({
 	organisation,
@@ -47,7 +41,7 @@ test("acceptance check 2: an approval gives the holder an active card with a QR 
 	await addPhoto(admin);
 	await chooseOption(admin, "Role", "Welder");
 	await chooseOption(admin, "Site", "East Yard");
-	await chooseDate(admin, "Expires", NEXT_YEAR);
+	await chooseDate(admin, "Expires", `${NEXT_YEAR}-03-31`);
 	await pressButton(admin, "Approve and issue card");
 	await expect(admin.getByText(`${tomas.fullName} is approved.`)).toBeVisible();
 	await pressButton(holder, "Check again");
@@ -124,7 +118,7 @@ test("a stale save keeps the admin's input and the other admin's change", async 
 test("the Expiring filter leads into a bulk renewal", async ({ organisation, openPhone }) => {
 	const page = await openPhone({ email: organisation.people.admin.email });
 	await openTab(page, "People");
-	await page.getByRole("radio", { name: "Expiring 3" }).click();
+	await page.getByRole("radio", { name: "Expiring 3", exact: true }).click();
 
 	await pressButton(page, "Select all");
 	await pressButton(page, "Renew");
@@ -132,7 +126,41 @@ test("the Expiring filter leads into a bulk renewal", async ({ organisation, ope
 	await pressButton(page, "Renew cards");
 
 	await expect(page.getByText("3 cards renewed.")).toBeVisible();
-	await expect(page.getByRole("radio", { name: "Expiring 0" })).toBeVisible();
+	await expect(page.getByRole("radio", { name: "Expiring 0", exact: true })).toBeVisible();
+});
+
+test("Select all renews 800 cards, of which the list has loaded one page", async ({
+	organisation,
+	openPhone,
+}) => {
+	await insertExpiringHolders(organisation, 797);
+	const page = await openPhone({ email: organisation.people.admin.email });
+	await openTab(page, "People");
+	await page.getByRole("radio", { name: "Expiring 800" }).click();
+
+	await pressButton(page, "Select all");
+	await pressButton(page, "Renew");
+	await page.getByRole("textbox", { name: "Reason" }).fill("Annual review");
+	await pressButton(page, "Renew cards");
+
+	await expect(page.getByText("800 cards renewed.")).toBeVisible();
+});
+
+test("the export holds the people of the filtered list", async ({ organisation, openPhone }) => {
+	const { admin, chloe } = organisation.people;
+	const page = await openPhone({ email: admin.email });
+	await openTab(page, "People");
+	await page.getByRole("radio", { name: "Suspended" }).click();
+	const download = page.waitForEvent("download");
+
+	await pressButton(page, "More actions");
+	await pressButton(page, /^Export this list/);
+
+	const csv = await readFile(await (await download).path(), "utf8");
+	expect(csv.trimEnd().split("\r\n")).toEqual([
+		expect.stringMatching(/^\uFEFFemail,full_name,/),
+		expect.stringContaining(`${chloe.email},Chloé Marchand,`),
+	]);
 });
 
 test("a bulk review approves only the selected requests", async ({ organisation, openPhone }) => {

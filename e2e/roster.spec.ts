@@ -1,18 +1,18 @@
 import { fetchMailbox } from "../dev/testing/testApi";
-import { createNewEmail, getField, signInWithMailedCode } from "./support/accounts";
+import { createNewEmail, signInWithMailedCode } from "./support/accounts";
 import { expect, test } from "./support/fixtures";
-import { chooseDate, chooseOption } from "./support/people";
+import { chooseDate, chooseOption, getField } from "./support/forms";
 import { openTab, pressButton, readQrCode, scanCode } from "./support/phone";
 import {
 	chooseGalleryPhoto,
 	chooseRoster,
 	createRosterLine,
 	insertInvitation,
-	NEXT_YEAR,
 	openImport,
 	ROSTER_HEADER,
 } from "./support/roster";
 import { expectVerdict, getResultSheet, openScanTab } from "./support/scan";
+import { NEXT_YEAR } from "./support/time";
 
 test("an imported person who accepts with a photo and is approved in bulk scans as Valid", async ({
 	organisation,

@@ -1,4 +1,4 @@
-import { changeCardStatus, removePerson } from "@/api/generated/sdk.gen";
+import { removePerson } from "@/api/generated/sdk.gen";
 import {
 	createSeededOrganisation,
 	createSignedInClient,
@@ -6,25 +6,23 @@ import {
 } from "../dev/testing/testApi";
 import { executeSql } from "./support/database";
 import { expect, test } from "./support/fixtures";
-import { openTab, pressButton, readQrCode, scanCode, setAirplaneMode } from "./support/phone";
+import { changeHolderStatus } from "./support/holder";
+import {
+	holdRequests,
+	openTab,
+	pressButton,
+	readQrCode,
+	scanCode,
+	setAirplaneMode,
+} from "./support/phone";
 import {
 	expectVerdict,
 	getResultSheet,
-	holdRequests,
 	listLoggedScans,
 	openScanTab,
 	selectSite,
 } from "./support/scan";
-
-const MINUTE_MS = 60_000;
-
-async function revokeCard({ admin, holder }) {
-	await changeCardStatus({
-		client: await createSignedInClient(admin.email),
-		path: { id: holder.membershipId },
-		body: { status: "revoked", reason: "Contract ended" },
-	});
-}
+import { MINUTE_MS } from "./support/time";
 
 async function openOfflineVerifier(openPhone, { verifier }, beforeLoad?) {
 	const page = await openPhone({ email: verifier.email, beforeLoad });
@@ -152,7 +150,7 @@ test("a revoked card that was accepted offline reaches the log flagged, after a 
 }) => {
 	const verifier = await openOfflineVerifier(openPhone, people);
 	const token = await fetchCardToken(people.holder.cardId);
-	await revokeCard(people);
+	await changeHolderStatus({ people }, "revoked");
 	await selectSite(verifier, "North Depot");
 	await scanCode(verifier, token);
 	await expectVerdict(verifier, "Valid");
@@ -175,7 +173,7 @@ test("a server that does not answer gives a local result, and its late Invalid a
 	const verifier = await openPhone({ email: people.verifier.email });
 	await openScanTab(verifier);
 	const token = await fetchCardToken(people.holder.cardId);
-	await revokeCard(people);
+	await changeHolderStatus({ people }, "revoked");
 	const releaseRequests = await holdRequests(verifier, "/{verify,scans/offline}");
 	await scanCode(verifier, token);
 	await expect(verifier.getByText("Checked on this phone")).toBeVisible();

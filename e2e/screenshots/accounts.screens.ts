@@ -2,12 +2,12 @@ import { createSignedInClient, fetchCardToken } from "../../dev/testing/testApi"
 import {
 	createNewEmail,
 	enterMailedCode,
-	getField,
 	requestAccess,
 	submitPassword,
 } from "../support/accounts";
 import { executeSql } from "../support/database";
 import { SMALL_VIEWPORT, test } from "../support/fixtures";
+import { getField } from "../support/forms";
 import { openTab, pressButton, scanCode, setAirplaneMode } from "../support/phone";
 import { captureScreen } from "./captureScreen";
 

@@ -3,9 +3,9 @@ import { executeSql } from "../support/database";
 import { expect, SMALL_VIEWPORT, test } from "../support/fixtures";
 import { leaveAppFor, shiftDeviceClock, waitForLiveCard } from "../support/holder";
 import { pressButton, setAirplaneMode } from "../support/phone";
+import { HOUR_MS } from "../support/time";
 import { captureScreen } from "./captureScreen";
 
-const HOUR_MS = 3_600_000;
 const LONG_NAME =
 	"Maria del Carmen Alexandrina Featherstonehaugh-Montgomery de la Santísima Trinidad Okafor-Whittakers";
 

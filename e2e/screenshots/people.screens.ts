@@ -1,6 +1,7 @@
 import { executeSql } from "../support/database";
 import { SMALL_VIEWPORT, test } from "../support/fixtures";
-import { chooseOption, openPerson } from "../support/people";
+import { chooseOption } from "../support/forms";
+import { openPerson } from "../support/people";
 import { openTab, pressButton } from "../support/phone";
 import { captureScreen } from "./captureScreen";
 import { disableTimeout, REQUEST_TIMEOUT_MS } from "./timeouts";
@@ -33,7 +34,7 @@ test("people list and filters", async ({ organisation, openPhone }) => {
 test("bulk renewal", async ({ organisation, openPhone }) => {
 	const page = await openPhone({ email: organisation.people.admin.email });
 	await openTab(page, "People");
-	await page.getByRole("radio", { name: "Expiring" }).click();
+	await page.getByRole("radio", { name: /^Expiring/ }).click();
 	await pressButton(page, "Select all");
 	await page.getByText("3 selected").waitFor();
 	await captureScreen(page, "people-selection");

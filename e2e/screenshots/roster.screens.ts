@@ -1,19 +1,19 @@
 import pg from "pg";
-import { createNewEmail, getField, signInWithMailedCode } from "../support/accounts";
+import { createNewEmail, signInWithMailedCode } from "../support/accounts";
 import { expect, SMALL_VIEWPORT, test } from "../support/fixtures";
+import { getField } from "../support/forms";
 import { LONGEST_NAME } from "../support/holder";
-import { openTab, pressButton, setAirplaneMode } from "../support/phone";
+import { holdRequests, openTab, pressButton, setAirplaneMode } from "../support/phone";
 import {
 	chooseGalleryPhoto,
 	chooseRoster,
 	createMixedRoster,
 	createRosterLine,
 	insertInvitation,
-	NEXT_YEAR,
 	openImport,
 	ROSTER_HEADER,
 } from "../support/roster";
-import { holdRequests } from "../support/scan";
+import { NEXT_YEAR } from "../support/time";
 import { captureScreen } from "./captureScreen";
 import { disableTimeout, REQUEST_TIMEOUT_MS } from "./timeouts";
 

@@ -1,8 +1,8 @@
 import { fetchCardToken } from "../../dev/testing/testApi";
 import { executeSql } from "../support/database";
 import { expect, SMALL_VIEWPORT, test } from "../support/fixtures";
-import { openTab, pressButton, scanCode, setAirplaneMode } from "../support/phone";
-import { expectVerdict, holdRequests, openScanTab, selectSite } from "../support/scan";
+import { holdRequests, openTab, pressButton, scanCode, setAirplaneMode } from "../support/phone";
+import { expectVerdict, openScanTab, selectSite } from "../support/scan";
 import { captureScreen } from "./captureScreen";
 import { disableTimeout, REQUEST_TIMEOUT_MS } from "./timeouts";
 

@@ -1,14 +1,11 @@
 import { randomUUID } from "node:crypto";
 import type { Page } from "@playwright/test";
 import { fetchSignInCode } from "../../dev/testing/testApi";
+import { getField } from "./forms";
 import { pressButton } from "./phone";
 
 export function createNewEmail() {
 	return `worker.${randomUUID().slice(0, 8)}@example.com`;
-}
-
-export function getField(page: Page, label: string) {
-	return page.getByLabel(label, { exact: true }).filter({ visible: true });
 }
 
 export async function enterMailedCode(page: Page, email: string) {

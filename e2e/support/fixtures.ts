@@ -11,7 +11,7 @@ export { expect } from "@playwright/test";
 
 export const SMALL_VIEWPORT = { width: 360, height: 640 };
 
-export interface PhoneOptions extends BrowserContextOptions {
+interface PhoneOptions extends BrowserContextOptions {
 	/** Starts signed in as this person, who must have TEST_PASSWORD. */
 	email?: string;
 	device?: PreviewOptions;

@@ -1,4 +1,7 @@
+import { randomUUID } from "node:crypto";
 import type { Page } from "@playwright/test";
+import { changeCardStatus, verifyScan } from "@/api/generated/sdk.gen";
+import { createSignedInClient } from "../../dev/testing/testApi";
 import { expect } from "./fixtures";
 import { setAirplaneMode } from "./phone";
 
@@ -28,4 +31,27 @@ export async function leaveAppFor(page: Page, durationMs: number) {
 	await page.evaluate(() => window.crewmarkPreview.setAppStatus("background"));
 	await shiftDeviceClock(page, durationMs);
 	await page.evaluate(() => window.crewmarkPreview.setAppStatus("active"));
+}
+
+export async function openLiveCard(openPhone, { people }, options = {}) {
+	const page = await openPhone({ email: people.holder.email, ...options });
+	await waitForLiveCard(page);
+	return page;
+}
+
+export function listCardFiles(page) {
+	return page.evaluate(() => Object.keys(localStorage).filter((key) => key.endsWith(".card")));
+}
+
+/** Returns the admin's client. */
+export async function changeHolderStatus({ people }, status) {
+	const client = await createSignedInClient(people.admin.email);
+	const path = { id: people.holder.membershipId };
+	await changeCardStatus({ client, path, body: { status, reason: "Medical overdue" } });
+	return client;
+}
+
+export async function verifyToken({ people }, token) {
+	const client = await createSignedInClient(people.verifier.email);
+	return (await verifyScan({ client, body: { scanId: randomUUID(), token } })).data.result;
 }

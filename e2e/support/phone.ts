@@ -44,3 +44,13 @@ export async function openSettingsPage(page: Page, title: string, tabName = "Set
 	await openTab(page, tabName);
 	await pressButton(page, new RegExp(`^${title}`));
 }
+
+/** Holds every request to `path` until the returned function is called. */
+export async function holdRequests(page: Page, path: string) {
+	let releaseRequests: () => void;
+	const released = new Promise<void>((resolve) => {
+		releaseRequests = resolve;
+	});
+	await page.route(`**${path}`, (route) => released.then(() => route.continue()));
+	return releaseRequests;
+}

@@ -1,11 +1,12 @@
-import type { FileChooser, Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 import type { SeededOrganisation } from "../../dev/seed/types";
 import { executeSql } from "./database";
+import { chooseFile } from "./forms";
 import { LONGEST_NAME } from "./holder";
 import { openTab, pressButton } from "./phone";
+import { NEXT_YEAR } from "./time";
 
 export const ROSTER_HEADER = "email,full_name,employment_type,role,site,expires_on";
-export const NEXT_YEAR = new Date().getFullYear() + 1;
 
 export function createRosterLine(
 	email: string,
@@ -18,16 +19,6 @@ export function createRosterLine(
 export async function openImport(page: Page) {
 	await openTab(page, "People");
 	await pressButton(page, "Import a roster");
-}
-
-async function chooseFile(
-	page: Page,
-	buttonName: string,
-	file: Parameters<FileChooser["setFiles"]>[0],
-) {
-	const fileChooser = page.waitForEvent("filechooser");
-	await pressButton(page, buttonName);
-	await (await fileChooser).setFiles(file);
 }
 
 export function chooseRoster(page: Page, lines: string[], buttonName = "Choose a file") {

@@ -31,13 +31,3 @@ export function listLoggedScans(organisationId: string) {
 		[organisationId],
 	);
 }
-
-/** Holds every request to `path` until the returned function is called. */
-export async function holdRequests(page: Page, path: string) {
-	let releaseRequests: () => void;
-	const released = new Promise<void>((resolve) => {
-		releaseRequests = resolve;
-	});
-	await page.route(`**${path}`, (route) => released.then(() => route.continue()));
-	return releaseRequests;
-}
