@@ -32,7 +32,9 @@ export function ApprovalsScreen(): ReactElement {
 		if (approvalCount > 0 && navigation.isFocused()) void refetch({ cancelRefetch: false });
 	}, [approvalCount, navigation, refetch]);
 
-	const reviewLink = requests.some((request) => request.isComplete) && (
+	// Complete requests can be on a page that has not been loaded.
+	const canReview = query.hasNextPage || requests.some((request) => request.isComplete);
+	const reviewLink = canReview && (
 		<ListGroup>
 			<ListRow
 				icon={Images}
