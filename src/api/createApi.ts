@@ -18,8 +18,8 @@ interface ApiListener extends TransportListener {
 	onMembershipChanged(): void;
 }
 
-export function createApi({ appInfo, keychain }: Services, listener: ApiListener): Api {
-	const sendRequest = createTransport(listener);
+export function createApi({ appInfo, keychain, network }: Services, listener: ApiListener): Api {
+	const sendRequest = createTransport(listener, network);
 	const publicClient = createApiClient(appInfo.apiUrl, sendRequest);
 	const tokenManager = createTokenManager({
 		publicClient,

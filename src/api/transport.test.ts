@@ -1,11 +1,13 @@
 import { utf8 } from "@scure/base";
 import { AxiosError } from "axios";
+import { createFakeNetwork } from "../../dev/fakes/deviceState";
 import { getProblem, isServerUnreachable } from "./problem";
 import { createTransport } from "./transport";
 
 function createTestTransport() {
 	const listener = { onReachabilityChange: jest.fn(), onServerTime: jest.fn() };
-	return { sendRequest: createTransport(listener), ...listener };
+	const network = createFakeNetwork();
+	return { sendRequest: createTransport(listener, network), network, ...listener };
 }
 
 function rejectOnAbort({ signal }) {
@@ -52,6 +54,16 @@ it.each([
 	await sendRequest({ adapter: createFailingAdapter({ status }) }).catch(() => {});
 
 	expect(onReachabilityChange).toHaveBeenCalledWith(expectedIsReachable);
+});
+
+it("reports the server as unreachable after a disconnection during the request", async () => {
+	const { sendRequest, network, onReachabilityChange } = createTestTransport();
+	const request = sendRequest({ adapter: async () => ({ data: {} }) });
+
+	network.setConnected(false);
+	await request;
+
+	expect(onReachabilityChange).toHaveBeenCalledWith(false);
 });
 
 it("reports a response's serverTime", async () => {

@@ -6,6 +6,7 @@ import axios, {
 	isAxiosError,
 	isCancel,
 } from "axios";
+import type { NetworkService } from "@/services/Services";
 import { isServerUnreachable } from "./problem";
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -51,17 +52,20 @@ async function sendDownload(config: AxiosRequestConfig): Promise<AxiosResponse> 
 	}
 }
 
-export function createTransport(listener: TransportListener): SendRequest {
+export function createTransport(listener: TransportListener, network: NetworkService): SendRequest {
 	return async function sendRequest(config) {
 		try {
 			const startMs = Date.now();
+			const wasConnected = network.isConnected();
 			const isDownload = config.responseType === "blob";
 			const response = await (isDownload ? sendDownload(config) : sendWithDeadline(config));
 			const serverTime: unknown = response.data?.serverTime;
 			// iOS can deliver a response hours later, when the suspended app resumes.
 			const isRecent = Date.now() - startMs <= REQUEST_TIMEOUT_MS;
 			if (typeof serverTime === "string" && isRecent) listener.onServerTime(Date.parse(serverTime));
-			listener.onReachabilityChange(true);
+			// A response that was in flight at a disconnection says nothing about the present.
+			const hasDisconnected = wasConnected && !network.isConnected();
+			listener.onReachabilityChange(!hasDisconnected);
 			return response;
 		} catch (error) {
 			if (!isCancel(error)) listener.onReachabilityChange(!isServerUnreachable(error));
