@@ -29,8 +29,8 @@ test("Share sends the new code after a rotation", async ({ organisation, openPho
 	const { email } = organisation.people.admin;
 	const page = await openPhone({ email });
 	await openSettingsPage(page, "Organisation");
-	await pressButton(page, "Change");
-	await pressButton(page, "Change code");
+	await pressButton(page, "Rotate");
+	await pressButton(page, "Rotate code");
 	await expect(page.getByText("New invite code ready")).toBeVisible();
 
 	await pressButton(page, "Share");

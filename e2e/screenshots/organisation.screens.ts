@@ -9,7 +9,7 @@ test("organisation settings", async ({ organisation, openPhone }) => {
 	await openSettingsPage(page, "Organisation");
 	await expect(page.getByText("Invite code")).toBeVisible();
 	await captureScreen(page, "organisation-settings");
-	await pressButton(page, "Change");
+	await pressButton(page, "Rotate");
 	await captureScreen(page, "organisation-rotate");
 	await pressButton(page, "Cancel");
 	await pressButton(page, /^Time zone/);

@@ -105,7 +105,7 @@ export const audit = {
 		organisation: {
 			create: "Organisation created",
 			update: "Settings changed",
-			rotate_invite_code: "Invite code changed",
+			rotate_invite_code: "Invite code rotated",
 		},
 		site: {
 			create: "Site added",

@@ -18,11 +18,11 @@ export const organisation = {
 		shareText:
 			"Join {{name}} on Crewmark: sign in with your e-mail address, then enter the invite code {{code}}",
 		shareFailed: "Couldn’t open the share sheet. Try again.",
-		rotate: "Change",
-		rotateTitle: "Change the invite code?",
+		rotate: "Rotate",
+		rotateTitle: "Rotate the invite code?",
 		rotateMessage:
 			"{{code}} will stop working at once. Members, pending requests and e-mail invitations are not affected.",
-		rotateConfirm: "Change code",
+		rotateConfirm: "Rotate code",
 		rotated: "New invite code ready.",
 	},
 	catalogue: {
