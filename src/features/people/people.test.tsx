@@ -138,8 +138,9 @@ describe("Person editor", () => {
 		await pressButton("Issue new card");
 		await pressButton("Issue card");
 
-		expect(await screen.findByRole("button", { name: "Role, Plant operator" })).toBeOnTheScreen();
+		// In this order, because the closing form has a Role button too.
 		expect(await screen.findByRole("button", { name: "Suspend" })).toBeOnTheScreen();
+		expect(await screen.findByRole("button", { name: "Role, Plant operator" })).toBeOnTheScreen();
 	});
 
 	it("explains why the last admin cannot step down", async () => {
