@@ -93,7 +93,7 @@ test("200 % text: small and in French", async ({ organisation: { people }, openP
 	await expect(page.getByRole("img", { name: "Code QR en direct" })).toBeAttached();
 	await captureLargeText(page, "card-small-fr");
 	await openTab(page, "Équipe");
-	await page.getByRole("radio", { name: "À renouveler" }).click();
+	await page.getByRole("radio", { name: /^À renouveler/ }).click();
 	await pressButton(page, "Tout sélectionner");
 	await captureLargeText(page, "selection-small-fr");
 	await openSettingsPage(page, "Organisation", "Réglages");

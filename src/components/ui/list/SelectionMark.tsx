@@ -23,7 +23,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
 		borderWidth: 1.5,
 		borderRadius: radii.pill,
 		borderColor: colors.borderStrong,
-		backgroundColor: colors.surface,
 	},
 	selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

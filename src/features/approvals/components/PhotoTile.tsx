@@ -66,7 +66,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
 		top: spacing.sm,
 		right: spacing.sm,
 		borderRadius: radii.pill,
-		backgroundColor: colors.surface,
+		backgroundColor: colors.onFill,
 	},
 	text: { gap: 2, paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
 }));
