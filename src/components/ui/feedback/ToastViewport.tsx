@@ -11,7 +11,7 @@ import { Icon } from "../Icon";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
 import { announceMessage } from "./announce";
-import { dismissToast, useToastStore } from "./toastStore";
+import { dismissToast, useCurrentToast } from "./toastStore";
 
 const TOAST_DURATION_MS = 4_000;
 const ACTION_TOAST_DURATION_MS = 10_000;
@@ -24,7 +24,7 @@ export function ToastViewport(): ReactElement | null {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
-	const toast = useToastStore((state) => state.toast);
+	const toast = useCurrentToast((state) => state.toast);
 
 	useEffect(() => {
 		if (!toast) return;

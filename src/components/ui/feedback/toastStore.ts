@@ -7,23 +7,23 @@ export type Toast = {
 	action?: { label: string; onPress(): void };
 };
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+export const useCurrentToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
 /** Replaces the current toast. Callable outside React. */
 export function showToast(toast: Toast): void {
-	useToastStore.setState({ toast });
+	useCurrentToast.setState({ toast });
 }
 
 export function dismissToast(): void {
-	useToastStore.setState({ toast: null });
+	useCurrentToast.setState({ toast: null });
 }
 
 /** Dismisses `toast` unless another has replaced it. */
 export function withdrawToast(toast: Toast): void {
-	if (useToastStore.getState().toast === toast) dismissToast();
+	if (useCurrentToast.getState().toast === toast) dismissToast();
 }
 
 /** Dismisses the current toast if it offers an action. */
 export function dismissActionToast(): void {
-	if (useToastStore.getState().toast?.action) dismissToast();
+	if (useCurrentToast.getState().toast?.action) dismissToast();
 }
