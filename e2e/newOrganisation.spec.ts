@@ -30,7 +30,8 @@ async function addFirstEntry(page, fieldName, name) {
 	await pressButton(page, fieldName);
 	await getField(page, "Name").fill(name);
 	await pressButton(page, "Add");
-	await page.getByRole("dialog").waitFor({ state: "hidden" });
+	// A closing sheet loses its dialog role before its field leaves the screen.
+	await getField(page, "Name").waitFor({ state: "hidden" });
 }
 
 test("the admin of an empty organisation issues their own card, then an applicant's", async ({
